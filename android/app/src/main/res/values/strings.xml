@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FreteFirme</string>
+    <string name="app_name">Frete Firme</string>
 </resources>
