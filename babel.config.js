@@ -6,4 +6,11 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  overrides: [
+    {
+      // Jest reads the variable at run time.
+      test: (_filename, { caller }) => caller?.name === 'metro',
+      plugins: [['./scripts/native/inlineBackendUrl', { backendUrl: process.env.BACKEND_URL }]],
+    },
+  ],
 };

@@ -1,0 +1,10 @@
+/** The share sheet and the document picker take percent-encoded URIs; react-native-fs takes paths. */
+const FILE_SCHEME = 'file://';
+
+export function convertPathToUri(path: string): string {
+  return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
+}
+
+export function convertUriToPath(uri: string): string {
+  return decodeURIComponent(uri.slice(FILE_SCHEME.length));
+}
