@@ -10,8 +10,8 @@ import { correctTerms, extractPostalCode, parseTerms } from './parseQuery';
 import type { IndexedPlace, PlaceIndex, PlaceSearch } from './placeIndex';
 import {
   EXACT_MUNICIPALITY_BONUS,
-  HOUSE_NUMBER_PENALTY,
   INEXACT_MUNICIPALITY_PENALTY,
+  scoreAddress,
   scoreMunicipality,
   scorePlace,
   type Candidate,
@@ -52,8 +52,7 @@ export function createGeocoder(index: PlaceIndex) {
   const municipalities = index.listPlaces('municipality');
   const matcher = createMunicipalityMatcher(municipalities);
 
-  /** Finds the places other than municipalities that match `search`. */
-  function findPlaces(search: PlaceSearch): Candidate[] {
+  function findPlaces(search: PlaceSearch, isMunicipalityNamed: boolean): Candidate[] {
     const { terms, scopeTokens } = search;
     const namedPlaces = [...index.searchAreas(search), ...index.searchStreets(search)];
     const places =
@@ -61,19 +60,18 @@ export function createGeocoder(index: PlaceIndex) {
         ? index.searchStreetsWithNeighbourhood(search)
         : namedPlaces;
 
-    const addresses = listHouseNumberSplits(terms).flatMap(({ nameTerms, complementTerms }) =>
-      index.searchStreets({ terms: nameTerms, scopeTokens }).map(place => ({
-        place,
-        score: scorePlace(place, nameTerms, complementTerms) - HOUSE_NUMBER_PENALTY,
-      })),
+    const addresses = listHouseNumberSplits(terms).flatMap(split =>
+      index
+        .searchStreets({ terms: split.nameTerms, scopeTokens })
+        .map(street => scoreAddress(street, split, isMunicipalityNamed)),
     );
-    return [...places.map(place => ({ place, score: scorePlace(place, terms) })), ...addresses];
+    return [...places.map(place => scorePlace(place, terms)), ...addresses];
   }
 
   function findPlacesInNamedMunicipality(stateSplit: StateSplit): Candidate[] {
     return listMunicipalitySplits(stateSplit, matcher).flatMap(split => {
       const scopeTokens = split.municipalities.map(createMunicipalityToken);
-      const candidates = findPlaces({ terms: split.terms, scopeTokens });
+      const candidates = findPlaces({ terms: split.terms, scopeTokens }, true);
       if (!split.isExact) {
         return adjustScores(candidates, -INEXACT_MUNICIPALITY_PENALTY);
       }
@@ -87,9 +85,13 @@ export function createGeocoder(index: PlaceIndex) {
 
   function findCandidates(stateSplit: StateSplit): Candidate[] {
     const { terms, state } = stateSplit;
+    const matches = [
+      ...matcher.findMatches(terms, state),
+      ...matcher.findTypoMatches(terms, state),
+    ];
     return [
-      ...matcher.findMatches(terms, state).map(({ place, type }) => scoreMunicipality(place, type)),
-      ...findPlaces({ terms, scopeTokens: state ? [createStateToken(state)] : [] }),
+      ...matches.map(({ place, type }) => scoreMunicipality(place, type)),
+      ...findPlaces({ terms, scopeTokens: state ? [createStateToken(state)] : [] }, false),
       ...findPlacesInNamedMunicipality(stateSplit),
     ];
   }
@@ -101,7 +103,6 @@ export function createGeocoder(index: PlaceIndex) {
     }
     return listStateSplits(correctTerms(terms, index) ?? terms)
       .flatMap(findCandidates)
-      .filter(candidate => candidate.score > -Infinity)
       .sort((first, second) => second.score - first.score)
       .map(candidate => candidate.place);
   }

@@ -2,7 +2,8 @@
  * Ranks candidates on one scale. A municipality adds the decimal logarithm of its population
  * (3 to 7) to its base score; any other place adds a fraction of its municipality's.
  */
-import type { MunicipalityMatch } from './municipalityMatcher';
+import type { HouseNumberSplit } from './interpretations';
+import type { MunicipalityMatchType } from './municipalityMatcher';
 import type { IndexedPlace } from './placeIndex';
 import { matchesWholeName, matchesWord, type Term } from './terms';
 import { splitWords } from './words';
@@ -19,10 +20,12 @@ const PLACE_SCORES = {
 const POPULATION_WEIGHT = 0.3;
 const UNMATCHED_WORD_PENALTY = 0.2;
 const NEIGHBOURHOOD_WORD_BONUS = 0.3;
+const HOUSE_NUMBER_PENALTY = 0.5;
+/** Ranks any street below an enclosing municipality. */
+const UNEXPLAINED_COMPLEMENT_PENALTY = 13;
 
 export const EXACT_MUNICIPALITY_BONUS = 0.5;
 export const INEXACT_MUNICIPALITY_PENALTY = 3;
-export const HOUSE_NUMBER_PENALTY = 0.5;
 
 export interface Candidate {
   place: IndexedPlace;
@@ -35,9 +38,13 @@ function getPopulationScore(place: IndexedPlace): number {
 
 export function scoreMunicipality(
   place: IndexedPlace,
-  matchType: MunicipalityMatch['type'] | 'enclosing',
+  matchType: MunicipalityMatchType | 'enclosing',
 ): Candidate {
   return { place, score: MUNICIPALITY_SCORES[matchType] + getPopulationScore(place) };
+}
+
+function countMatchedWords(terms: Term[], words: string[]): number {
+  return words.filter(word => terms.some(term => matchesWord(term, word))).length;
 }
 
 /** Drivers omit the generic first word: "suape" for "Porto de Suape", "paulista" for the avenue. */
@@ -45,32 +52,39 @@ function hasGenericFirstWord(place: IndexedPlace): boolean {
   return place.kind === 'street' || (place.kind === 'port' && place.nameWords.startsWith('porto '));
 }
 
-export function scorePlace(
-  place: IndexedPlace,
-  terms: Term[],
-  complementTerms: Term[] = [],
-): number {
+export function scorePlace(place: IndexedPlace, terms: Term[]): Candidate {
   if (place.kind === 'municipality') {
-    return -Infinity;
+    return scoreMunicipality(place, 'partial');
   }
   const words = place.nameWords.split(' ');
   const isExact =
     matchesWholeName(terms, words) ||
     (hasGenericFirstWord(place) && matchesWholeName(terms, words.slice(1)));
-  const unmatchedWordCount = words.filter(
-    word => !terms.some(term => matchesWord(term, word)),
-  ).length;
-  const neighbourhoodWordCount =
-    complementTerms.length === 0
-      ? 0
-      : splitWords(place.neighbourhood).filter(word =>
-          complementTerms.some(term => matchesWord(term, word)),
-        ).length;
-
-  return (
+  const score =
     PLACE_SCORES[place.kind][isExact ? 'exact' : 'partial'] +
     POPULATION_WEIGHT * getPopulationScore(place) -
-    UNMATCHED_WORD_PENALTY * unmatchedWordCount +
-    NEIGHBOURHOOD_WORD_BONUS * neighbourhoodWordCount
+    UNMATCHED_WORD_PENALTY * (words.length - countMatchedWords(terms, words));
+  return { place, score };
+}
+
+/**
+ * Scores a street for a query with a house number. Unless the search is within one named
+ * municipality, an unexplained complement may be the name of a town other than the street's.
+ */
+export function scoreAddress(
+  street: IndexedPlace,
+  { nameTerms, complementTerms }: HouseNumberSplit,
+  isMunicipalityNamed: boolean,
+): Candidate {
+  const neighbourhoodWordCount = countMatchedWords(
+    complementTerms,
+    splitWords(street.neighbourhood),
   );
+  const mayBeElsewhere = !isMunicipalityNamed && neighbourhoodWordCount < complementTerms.length;
+  const score =
+    scorePlace(street, nameTerms).score -
+    HOUSE_NUMBER_PENALTY +
+    NEIGHBOURHOOD_WORD_BONUS * neighbourhoodWordCount -
+    (mayBeElsewhere ? UNEXPLAINED_COMPLEMENT_PENALTY : 0);
+  return { place: street, score };
 }

@@ -26,9 +26,11 @@ const SYNONYM_GROUPS = `
   sao s
   santo s sto
   santa s sta
-  nossa n ns nsa
+  nossa n nsa
   senhora s sra
   francisco fco
+  dom d
+  dona d
   doutor dr
   doutora dra
   professor prof
@@ -92,12 +94,14 @@ const NICKNAMES = new Map([
   ['cwb', 'curitiba'],
   ['floripa', 'florianopolis'],
   ['lem', 'luis eduardo magalhaes'],
+  ['ns', 'nossa senhora'],
   ['sbc', 'sao bernardo campo'],
+  ['sj', 's j'],
   ['sjc', 'sao jose campos'],
   ['sjp', 'sao jose pinhais'],
 ]);
 
-/** Returns `word` and every spelling that it can stand for. */
+/** Returns `word`, then every spelling that it can stand for. */
 export function listSpellings(word: string): string[] {
   return [...new Set([word, ...SYNONYM_GROUPS.filter(group => group.includes(word)).flat()])];
 }

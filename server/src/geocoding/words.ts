@@ -2,6 +2,14 @@
 
 const CONNECTIVES = new Set(['d', 'da', 'das', 'de', 'do', 'dos', 'e']);
 
+/** The words that open a street name, with their abbreviations. */
+export const STREET_TYPES = new Set(
+  'rua r avenida av travessa tv alameda praca estrada rodovia rod quadra'.split(' '),
+);
+
+/** Every port is indexed under this word, since drivers call any terminal a port. */
+export const PORT_WORD = 'porto';
+
 const UNIT_NAMES = 'um dois tres quatro cinco seis sete oito nove'.split(' ');
 const COMPOUND_NUMBER_PATTERN = new RegExp(`\\b(vinte|trinta) e (${UNIT_NAMES.join('|')})\\b`, 'g');
 
@@ -27,7 +35,11 @@ export function splitWords(text: string): string[] {
         (_, tens, unit) => `${tens === 'vinte' ? 2 : 3}${UNIT_NAMES.indexOf(unit) + 1}`,
       )
       .match(/[a-z]+|\d+/g) ?? [];
-  const significantWords = words.filter(word => !CONNECTIVES.has(word));
+  // The letter in "Rua D" or "Quadra E" is the name.
+  const significantWords = words.filter(
+    (word, index) =>
+      !CONNECTIVES.has(word) || (word.length === 1 && STREET_TYPES.has(words[index - 1] ?? '')),
+  );
   return significantWords.length > 0 ? significantWords : words;
 }
 

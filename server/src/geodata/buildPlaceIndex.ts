@@ -1,5 +1,10 @@
 import Database from 'libsql';
-import { createMunicipalityToken, createStateToken, splitWords } from '../geocoding/words';
+import {
+  createMunicipalityToken,
+  createStateToken,
+  PORT_WORD,
+  splitWords,
+} from '../geocoding/words';
 import type { PlaceRow } from './sourceSchemas';
 
 const BATCH_ROW_COUNT = 2_000;
@@ -47,7 +52,8 @@ const RANK_PLACES = `
 function createSearchTableSql(table: string, condition: string): string {
   return `
     INSERT INTO ${table} (rowid, name, neighbourhood, scope)
-    SELECT min(rowid), name_words, neighbourhood_words, scope FROM ranked WHERE ${condition}
+    SELECT min(rowid), iif(kind = 'port', '${PORT_WORD} ', '') || name_words, neighbourhood_words, scope
+    FROM ranked WHERE ${condition}
     GROUP BY scope, name_words, neighbourhood_words ORDER BY 1;
     INSERT INTO ${table} (${table}) VALUES ('optimize');
     CREATE VIRTUAL TABLE temp.${table}_terms USING fts5vocab(main, ${table}, col);
