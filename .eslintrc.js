@@ -50,6 +50,7 @@ module.exports = {
       },
     },
     ...LAYERS.map(createLayerOverride),
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: TEST_FILES, env: { jest: true, node: true } },
     { files: ['server/**', 'scripts/**', 'e2e/**', 'dev/**'], env: { node: true, browser: true } },
   ],

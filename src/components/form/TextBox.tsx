@@ -1,0 +1,69 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { MIN_TARGET_SIZE, useColors } from '../../theme/theme';
+import { useFieldStyles } from './FieldFrame';
+
+export interface Focusable {
+  focus(): void;
+}
+
+export interface TextBoxProps extends TextInputProps {
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<Focusable>;
+}
+
+/** A bordered text input. A tap anywhere in the box, its unit included, focuses it. */
+export function TextBox({ isInvalid, leading, trailing, ref, ...inputProps }: TextBoxProps) {
+  const colors = useColors();
+  const fieldStyles = useFieldStyles();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const focus = () => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus }), []);
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={focus}
+      style={[
+        fieldStyles.box,
+        fieldStyles.boxContent,
+        isFocused && fieldStyles.focusedBox,
+        isInvalid && fieldStyles.invalidBox,
+      ]}
+    >
+      {leading}
+      <TextInput
+        {...inputProps}
+        ref={inputRef}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.onTonal}
+        style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+        onFocus={event => {
+          setIsFocused(true);
+          inputProps.onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          inputProps.onBlur?.(event);
+        }}
+      />
+      {trailing}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    padding: 0,
+    fontSize: 17,
+    fontVariant: ['tabular-nums'],
+  },
+  multiline: { minHeight: 88, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
+});

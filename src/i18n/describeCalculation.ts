@@ -1,0 +1,68 @@
+/** Texts about a calculation that the screens, the shared message and the reports all use. */
+import type { TFunction } from 'i18next';
+import { formatDecimal, type DecimalSource, toDecimal } from '../domain/decimal';
+import { calculateFloorTerms, type FloorCoefficients } from '../domain/floor';
+import { formatQuantity } from '../domain/numberRules';
+import { type Offer, OFFER_AMOUNT_RULES } from '../domain/offer';
+import type { OfferVerdict } from '../domain/offerVerdict';
+
+export interface FloorWorking {
+  coefficients: FloorCoefficients;
+  distanceKm: DecimalSource;
+  emptyReturn: boolean;
+}
+
+/** Returns one line per addend of the floor. */
+export function describeFloorTerms(working: FloorWorking, t: TFunction) {
+  const { coefficients, distanceKm, emptyReturn } = working;
+  const terms = calculateFloorTerms(coefficients, working);
+  const coefficient = formatDecimal(coefficients.displacementCoef, 4);
+  const percentage = formatDecimal(toDecimal(coefficients.emptyReturnFactor).times(100));
+  const outboundLines = [
+    {
+      label: t('floor.displacement'),
+      formula: t('floor.displacementFormula', { distanceKm, coefficient }),
+      amount: terms.displacement,
+    },
+    {
+      label: t('floor.loadUnload'),
+      formula: t('floor.loadUnloadFormula'),
+      amount: terms.loadUnload,
+    },
+  ];
+  const returnLine = {
+    label: t('floor.returnLeg'),
+    formula: t('floor.returnLegFormula', { percentage }),
+    amount: terms.returnLeg,
+  };
+  return emptyReturn ? [...outboundLines, returnLine] : outboundLines;
+}
+
+/** Formats the working on one line, such as "500 km × 6,7515 + 665,65". */
+export function formatFloorFormula({
+  coefficients,
+  distanceKm,
+  emptyReturn,
+}: FloorWorking): string {
+  const legFactor = toDecimal(coefficients.emptyReturnFactor).plus(1);
+  const factors = [
+    `${formatDecimal(distanceKm)} km`,
+    formatDecimal(coefficients.displacementCoef, 4),
+    ...(emptyReturn ? [formatDecimal(legFactor)] : []),
+  ];
+  return `${factors.join(' × ')} + ${formatDecimal(coefficients.loadUnloadCoef, 2)}`;
+}
+
+export function describeVerdict(offer: Offer, verdict: OfferVerdict, t: TFunction) {
+  const { status, floorGap, profit } = verdict;
+  const rule = OFFER_AMOUNT_RULES[offer.unit];
+  return {
+    title: t(`verdicts.${status}.title`),
+    message: t(`verdicts.${status}.message`, { floorGap, profit: profit?.abs() }),
+    offeredAmount: formatQuantity(offer.amount, rule),
+    minimumLabel: t(
+      offer.includesTolls ? 'verdicts.minimumWithTolls' : 'verdicts.minimumWithoutTolls',
+    ),
+    minimumAmount: formatQuantity(verdict.minimumAmount, rule),
+  };
+}

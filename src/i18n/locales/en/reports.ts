@@ -1,0 +1,3 @@
+import type { reportsTexts as source } from '../pt-BR/reports';
+
+export const reportsTexts: typeof source = {};

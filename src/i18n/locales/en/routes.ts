@@ -1,0 +1,3 @@
+import type { routesTexts as source } from '../pt-BR/routes';
+
+export const routesTexts: typeof source = {};

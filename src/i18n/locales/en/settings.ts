@@ -1,0 +1,3 @@
+import type { settingsTexts as source } from '../pt-BR/settings';
+
+export const settingsTexts: typeof source = {};

@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Calculation, QuickCalculation } from '../domain/calculation';
+import type { Route } from '../domain/route';
+
+interface CalculatorParams<Edited> {
+  /** The calculation to edit. Saving keeps its id. */
+  calculation?: Edited;
+  /** Whether `calculation` exists nowhere else, so that going back would lose it. */
+  isUnsaved?: boolean;
+}
+
+/** Every tab has a stack with these screens, so that a flow stays in the tab where it began. */
+export type StackParamList = {
+  Home: undefined;
+  Routes: undefined;
+  Calculations: undefined;
+  Settings: undefined;
+  QuickCalculator: CalculatorParams<QuickCalculation> | undefined;
+  FullCalculator: (CalculatorParams<Calculation> & { route?: Route }) | undefined;
+  /** `draft` is a result that has not been saved. */
+  Result: { calculationId: string; draft?: Calculation };
+  PdfPreview: { calculationId: string };
+  RoutePlanner: { routeId?: string } | undefined;
+  Vehicles: undefined;
+  VehicleForm: { vehicleId?: string } | undefined;
+  Issuer: undefined;
+  Backup: undefined;
+  About: undefined;
+};
+
+export type TabName = 'HomeTab' | 'RoutesTab' | 'CalculationsTab' | 'SettingsTab';
+export type TabParamList = Record<TabName, NavigatorScreenParams<StackParamList> | undefined>;
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList, TabParamList {}
+  }
+}
