@@ -23,7 +23,7 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
     },
   });
 
-  // A kept-alive connection that is busy at shutdown would otherwise delay the exit until it idles out.
+  // A keep-alive connection that is busy at shutdown would delay the exit until it times out.
   let isDraining = false;
   app.addHook('preClose', async () => {
     isDraining = true;

@@ -1,3 +1,4 @@
+import { types } from 'node:util';
 import type { ZodError } from 'zod';
 
 const MAX_ISSUE_COUNT = 5;
@@ -11,7 +12,7 @@ export function formatIssues(error: ZodError): string {
 }
 
 export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
+  return types.isNativeError(error) ? error.message : String(error);
 }
 
 /** Ends a command-line entry point with the message of `error` and exit code 1. */

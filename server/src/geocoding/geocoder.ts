@@ -6,11 +6,12 @@ import {
   type StateSplit,
 } from './interpretations';
 import { createMunicipalityMatcher } from './municipalityMatcher';
-import { correctTerms, extractPostalCode, parseTerms } from './parseQuery';
+import { correctRareTerms, correctUnknownTerms, extractPostalCode, parseTerms } from './parseQuery';
 import type { IndexedPlace, PlaceIndex, PlaceSearch } from './placeIndex';
 import {
   EXACT_MUNICIPALITY_BONUS,
   INEXACT_MUNICIPALITY_PENALTY,
+  MIN_NAME_MATCH_SCORE,
   scoreAddress,
   scoreMunicipality,
   scorePlace,
@@ -97,12 +98,17 @@ export function createGeocoder(index: PlaceIndex) {
   }
 
   function searchText(text: string): IndexedPlace[] {
-    const terms = parseTerms(text);
+    const terms = correctUnknownTerms(parseTerms(text), index);
     if (terms.length === 0) {
       return [];
     }
-    return listStateSplits(correctTerms(terms, index) ?? terms)
-      .flatMap(findCandidates)
+    const candidates = listStateSplits(terms).flatMap(findCandidates);
+    const isNameFound = candidates.some(candidate => candidate.score >= MIN_NAME_MATCH_SCORE);
+    const retryTerms = isNameFound ? undefined : correctRareTerms(terms, index);
+    if (retryTerms) {
+      candidates.push(...listStateSplits(retryTerms).flatMap(findCandidates));
+    }
+    return candidates
       .sort((first, second) => second.score - first.score)
       .map(candidate => candidate.place);
   }

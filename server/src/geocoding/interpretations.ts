@@ -7,7 +7,9 @@ import { PORT_WORD, splitWords, STREET_TYPES } from './words';
 
 const MAX_MUNICIPALITY_WORD_COUNT = 5;
 const MAX_SCOPE_MUNICIPALITY_COUNT = 10;
-const MAX_HOUSE_NUMBER_SPLIT_COUNT = 2;
+const MAX_HOUSE_NUMBER_SPLIT_COUNT = 3;
+
+const ROAD_PREFIXES = new Set(['br', ...STATE_CODES.map(state => state.toLowerCase())]);
 
 const STATE_SPELLINGS: { state: StateCode; words: string[] }[] = [
   ...STATE_CODES.map(state => ({ state, words: [state.toLowerCase()] })),
@@ -51,7 +53,7 @@ function isStreetTypeOnly(terms: Term[]): boolean {
 
 /** The number in "BR 163" or "rodovia SP 330" is not a house number. */
 function isRoadPrefixOnly(terms: Term[]): boolean {
-  return /^[a-z]{2}$/.test(terms.at(-1)?.word ?? '') && isStreetTypeOnly(terms.slice(0, -1));
+  return ROAD_PREFIXES.has(terms.at(-1)?.word ?? '') && isStreetTypeOnly(terms.slice(0, -1));
 }
 
 function isExactMatch(match: MunicipalityMatch): boolean {

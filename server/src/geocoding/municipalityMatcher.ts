@@ -48,7 +48,9 @@ function matchesSubsequence(terms: Term[], words: string[]): boolean {
 }
 
 function getMatchType(terms: Term[], joinedTerms: string, { words, joinedName }: Municipality) {
-  if (joinedName === joinedTerms || matchesWholeName(terms, words)) {
+  // A final two-letter term is a state code: "aracatu ba" is not Araçatuba.
+  const matchesJoinedName = joinedName === joinedTerms && terms.at(-1)?.word.length !== 2;
+  if (matchesJoinedName || matchesWholeName(terms, words)) {
     return 'exact';
   }
   if (!matchesSubsequence(terms, words)) {
@@ -117,13 +119,18 @@ export function createMunicipalityMatcher(places: IndexedPlace[]) {
   }
 
   function findTypoMatches(terms: Term[], state?: StateCode): MunicipalityMatch[] {
-    const key = createPhoneticKey(joinTerms(terms));
-    if (key.length < MIN_TYPO_WORD_LENGTH) {
+    const joinedTerms = joinTerms(terms);
+    if (joinedTerms.length < MIN_TYPO_WORD_LENGTH) {
       return [];
     }
+    const key = createPhoneticKey(joinedTerms);
     return sortByPopulation(
       selectGroups(byPhoneticEnds, listEnds(key), state)
-        .filter(({ phoneticKey }) => isWithinOneEdit(key, phoneticKey))
+        .filter(
+          // `joinedName` keeps the connectives, and so catches a mistyped one.
+          ({ phoneticKey, joinedName }) =>
+            isWithinOneEdit(key, phoneticKey) || isWithinOneEdit(joinedTerms, joinedName),
+        )
         .map(({ place }) => ({ place, type: 'typo' })),
     );
   }

@@ -1,13 +1,15 @@
 import type { PlaceIndex } from './placeIndex';
 import { expandNickname, listSpellings } from './synonyms';
 import type { Term } from './terms';
-import { listSingleEdits, MIN_TYPO_WORD_LENGTH } from './typos';
+import { listSingleEdits } from './typos';
 import { splitWords } from './words';
 
 /** These bound the work that one query can cause. */
 const MAX_TERM_COUNT = 20;
 const MAX_CORRECTED_WORD_COUNT = 2;
-const MAX_TYPO_WORD_LENGTH = 20;
+const CORRECTABLE_WORD_PATTERN = /^[a-z]{3,20}$/;
+
+const MAX_RARE_WORD_PLACE_COUNT = 50;
 
 const POSTAL_CODE_PATTERN = /(?:\bcep\W*|\b)(\d{2})\.?(\d{3})[\s.\p{Pd}]*(\d{3})\b/iu;
 const PARTIAL_POSTAL_CODE_PATTERN = /^\s*(?:cep\W*)?(\d{2})\.?(\d{3})[\s.\p{Pd}]*(\d{0,2})\s*$/iu;
@@ -38,24 +40,35 @@ export function parseTerms(text: string): Term[] {
   }));
 }
 
-/**
- * Adds the indexed words one edit away to each term that occurs in no place name. Returns
- * undefined when there is nothing to correct.
- */
-export function correctTerms(terms: Term[], index: PlaceIndex): Term[] | undefined {
-  const unknownTerms = terms
-    .filter(
-      ({ word }) => word.length >= MIN_TYPO_WORD_LENGTH && word.length <= MAX_TYPO_WORD_LENGTH,
-    )
-    .filter(({ word, spellings }) => /^[a-z]/.test(word) && spellings.length === 1)
-    .filter(({ word, isPrefix }) => !index.hasWord(word, isPrefix))
-    .slice(0, MAX_CORRECTED_WORD_COUNT);
-  if (unknownTerms.length === 0) {
-    return undefined;
-  }
+function isCorrectable({ word, spellings }: Term): boolean {
+  return spellings.length === 1 && CORRECTABLE_WORD_PATTERN.test(word);
+}
+
+function addCorrections(terms: Term[], suspectTerms: Term[], index: PlaceIndex): Term[] {
   return terms.map(term =>
-    unknownTerms.includes(term)
+    suspectTerms.includes(term)
       ? { ...term, spellings: [term.word, ...index.filterKnownWords(listSingleEdits(term.word))] }
       : term,
   );
+}
+
+/** Adds the indexed words one edit away to each term that occurs in no place name. */
+export function correctUnknownTerms(terms: Term[], index: PlaceIndex): Term[] {
+  const unknownTerms = terms
+    .filter(term => isCorrectable(term) && !index.hasWord(term.word, term.isPrefix))
+    .slice(0, MAX_CORRECTED_WORD_COUNT);
+  return addCorrections(terms, unknownTerms, index);
+}
+
+/**
+ * Adds corrections to the terms that are rare in place names. With a million streets, many
+ * typos ("rau", "jotao") are themselves the name of something.
+ */
+export function correctRareTerms(terms: Term[], index: PlaceIndex): Term[] | undefined {
+  const rareTerms = terms
+    .filter(
+      term => isCorrectable(term) && index.countPlaces(term.word) <= MAX_RARE_WORD_PLACE_COUNT,
+    )
+    .slice(0, MAX_CORRECTED_WORD_COUNT);
+  return rareTerms.length > 0 ? addCorrections(terms, rareTerms, index) : undefined;
 }

@@ -3,7 +3,7 @@ import type { StateCode } from '../states';
 import type { Term } from './terms';
 
 const CANDIDATE_LIMIT = 40;
-const CORRECTION_LIMIT = 3;
+const CORRECTION_LIMIT = 6;
 
 /** Sorts after every character of an indexed word or postal code. */
 const RANGE_END = '~';
@@ -80,6 +80,9 @@ export function openPlaceIndex(indexPath: string) {
   const selectWordInRange = prepareQuery(
     'SELECT 1 FROM vocabulary WHERE word BETWEEN ? AND ? LIMIT 1',
   );
+  const selectPlaceCount = prepareQuery<{ placeCount: number }>(
+    'SELECT place_count AS placeCount FROM vocabulary WHERE word = ?',
+  );
   const selectKnownWords = prepareQuery<{ word: string }>(`
     SELECT word FROM vocabulary WHERE word IN (SELECT value FROM json_each(?))
     ORDER BY place_count DESC LIMIT ${CORRECTION_LIMIT}`);
@@ -94,6 +97,7 @@ export function openPlaceIndex(indexPath: string) {
     searchPostalCodes: (prefix: string) => selectByPostalCode(prefix, prefix + RANGE_END),
     hasWord: (word: string, isPrefix: boolean) =>
       selectWordInRange(word, isPrefix ? word + RANGE_END : word).length > 0,
+    countPlaces: (word: string) => selectPlaceCount(word)[0]?.placeCount ?? 0,
     /** Returns the most frequent of `words` that occur in a place name. */
     filterKnownWords: (words: string[]) =>
       selectKnownWords(JSON.stringify(words)).map(row => row.word),

@@ -27,6 +27,9 @@ const UNEXPLAINED_COMPLEMENT_PENALTY = 13;
 export const EXACT_MUNICIPALITY_BONUS = 0.5;
 export const INEXACT_MUNICIPALITY_PENALTY = 3;
 
+/** A lower score means that the query's own name was not found, only what surrounds it. */
+export const MIN_NAME_MATCH_SCORE = 5;
+
 export interface Candidate {
   place: IndexedPlace;
   score: number;
@@ -57,8 +60,9 @@ export function scorePlace(place: IndexedPlace, terms: Term[]): Candidate {
     return scoreMunicipality(place, 'partial');
   }
   const words = place.nameWords.split(' ');
+  // Any terms beyond the name have matched the neighbourhood.
   const isExact =
-    matchesWholeName(terms, words) ||
+    matchesWholeName(terms.slice(0, words.length), words) ||
     (hasGenericFirstWord(place) && matchesWholeName(terms, words.slice(1)));
   const score =
     PLACE_SCORES[place.kind][isExact ? 'exact' : 'partial'] +

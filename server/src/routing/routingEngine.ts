@@ -7,6 +7,12 @@ const TRUCK_TOP_SPEED_KMH = 90;
 /** Valhalla's error codes for "unconnected regions", "no road nearby" and "no path". */
 const NO_ROUTE_ERROR_CODES: unknown[] = [170, 171, 442];
 
+/**
+ * Snaps past a disconnected fragment, such as the streets of a gated yard, to a connected road
+ * close enough to be the same place.
+ */
+const CONNECTED_ROAD_SNAPPING = { minimum_reachability: 50, search_cutoff: 500 };
+
 /** The fields read from Valhalla's response in OSRM format. */
 interface OsrmResponse {
   routes: [{ distance: number; duration: number; geometry: string }];
@@ -34,7 +40,7 @@ export class RouteQueueFullError extends Error {
   }
 }
 
-export function createValhallaRequest(waypoints: Waypoint[]) {
+export function createValhallaRequest(waypoints: Waypoint[], snapping: object = {}) {
   return {
     locations: waypoints.map(({ kind, lat, lon }) => ({
       lat,
@@ -42,6 +48,7 @@ export function createValhallaRequest(waypoints: Waypoint[]) {
       // Unlike "through", "via" allows the U-turn that a detour down a side road needs.
       type: kind === 'detour' ? 'via' : 'break',
       search_filter: { exclude_ferry: true },
+      ...snapping,
     })),
     costing: 'truck',
     costing_options: { truck: { top_speed: TRUCK_TOP_SPEED_KMH } },
@@ -51,7 +58,6 @@ export function createValhallaRequest(waypoints: Waypoint[]) {
   };
 }
 
-/** Errors of the native addon come from another realm under Jest, so `instanceof` is avoided. */
 export function isNoRouteError(error: unknown): boolean {
   return NO_ROUTE_ERROR_CODES.includes((error as { code?: unknown }).code);
 }
@@ -81,6 +87,18 @@ export function createRoutingEngine(tileDirectory: string, queueLimit: number) {
   const actor = new Actor(createValhallaConfig(tileDirectory));
   let pendingCount = 0;
 
+  async function requestRoute(waypoints: Waypoint[], snapping?: object) {
+    try {
+      const response = await actor.route(createValhallaRequest(waypoints, snapping));
+      return toRoadRoute(response as OsrmResponse, waypoints);
+    } catch (error) {
+      if (isNoRouteError(error)) {
+        return null;
+      }
+      throw error;
+    }
+  }
+
   /** Resolves to null when a waypoint is too far from any road or no path exists. */
   async function findRoadRoute(waypoints: Waypoint[]): Promise<RoadRoute | null> {
     if (pendingCount >= queueLimit) {
@@ -88,13 +106,9 @@ export function createRoutingEngine(tileDirectory: string, queueLimit: number) {
     }
     pendingCount += 1;
     try {
-      const response = await actor.route(createValhallaRequest(waypoints));
-      return toRoadRoute(response as OsrmResponse, waypoints);
-    } catch (error) {
-      if (isNoRouteError(error)) {
-        return null;
-      }
-      throw error;
+      return (
+        (await requestRoute(waypoints)) ?? (await requestRoute(waypoints, CONNECTED_ROAD_SNAPPING))
+      );
     } finally {
       pendingCount -= 1;
     }

@@ -60,7 +60,8 @@ export function createValhallaConfig(tileDirectory: string) {
       use_connectivity: false,
       service_defaults: {
         radius: 0,
-        minimum_reachability: 50,
+        // Valhalla's default of 50 would skip the few roads of an island and snap across the water.
+        minimum_reachability: 0,
         search_cutoff: MAX_SNAP_DISTANCE_METERS,
         node_snap_tolerance: 5,
         street_side_tolerance: 5,

@@ -6,6 +6,9 @@ import { createPointIndex } from './pointIndex';
 
 const SAMPLE_INTERVAL_KM = 10;
 
+/** About 30 km. */
+const VOTE_RADIUS_DEGREES = 0.27;
+
 /** Sample spacing needs no precision, so one ruler at Brazil's middle latitude serves. */
 const ruler = new CheapRuler(-15, 'kilometers');
 
@@ -19,6 +22,13 @@ export function createStateLocator(places: IndexedPlace[]) {
   function findState({ x, y }: Point): StateCode | undefined {
     const nearestIndex = index?.neighbors(x, y, 1)[0];
     return nearestIndex === undefined ? undefined : states[nearestIndex];
+  }
+
+  /** Like `findState`, but the next two places outvote a nearest one that is across a border. */
+  function findStateByVote(point: Point): StateCode | undefined {
+    const voterIndexes = index?.neighbors(point.x, point.y, 3, VOTE_RADIUS_DEGREES) ?? [];
+    const [, second, third] = voterIndexes.map(voterIndex => states[voterIndex]);
+    return third !== undefined && second === third ? third : findState(point);
   }
 
   function findCrossedStates(line: Point[]): Set<StateCode | undefined> {
@@ -38,5 +48,5 @@ export function createStateLocator(places: IndexedPlace[]) {
     return new Set(samples.map(findState));
   }
 
-  return { findState, findCrossedStates };
+  return { findStateByVote, findCrossedStates };
 }

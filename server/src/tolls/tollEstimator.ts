@@ -10,7 +10,7 @@ export type TollEstimator = ReturnType<typeof createTollEstimator>;
 export function createTollEstimator(rows: TollRow[], stateLocator: StateLocator) {
   const plazaLocator = createPlazaLocator(rows);
   const statesWithData = new Set(
-    rows.map(row => stateLocator.findState({ x: row.lon, y: row.lat })),
+    rows.map(row => stateLocator.findStateByVote({ x: row.lon, y: row.lat })),
   );
   const statesWithoutData = STATE_CODES.filter(state => !statesWithData.has(state));
 
