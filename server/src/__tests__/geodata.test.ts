@@ -29,6 +29,7 @@ describe('sources', () => {
       'with a byte-order mark and CRLF',
       { 'places.csv': `\uFEFF${placesCsv.replace(/\n/g, '\r\n')}` },
     ],
+    ['with control characters', { 'places.csv': placesCsv.replace('Taubaté', 'Taubaté\t\u0096') }],
     ['with decomposed accents', { 'places.csv': placesCsv.normalize('NFD') }],
   ])('reads places %s', async (_, fileOverrides) => {
     const server = await buildAndServe(fileOverrides);
@@ -64,7 +65,6 @@ describe('a failed build', () => {
     ['line 2: lat is "23.5329"', { 'places.csv': placesCsv.replace('-23.5329', '23.5329') }],
     ['postal_code is "1310100"', { 'places.csv': placesCsv.replace('01310100', '1310100') }],
     ['line 2: invalid UTF-8', { 'places.csv': Buffer.from(placesCsv, 'latin1') }],
-    ['line 2: a cell holds', { 'places.csv': placesCsv.replace('São Paulo', 'São\tPaulo') }],
     ['places.csv: no data rows', { 'places.csv': '' }],
     [
       'places.csv.gz: unexpected end of file',

@@ -27,14 +27,8 @@ function parseHeader(header: string[], requiredColumns: string[]): string[] {
 }
 
 function parseRecord<Schema extends z.ZodObject>({ record, info }: CsvRecord, schema: Schema) {
-  const rowText = Object.values(record).join('');
-  if (rowText.includes(REPLACEMENT_CHARACTER)) {
+  if (Object.values(record).some(value => value.includes(REPLACEMENT_CHARACTER))) {
     throw new Error(`line ${info.lines}: invalid UTF-8; save the file as UTF-8`);
-  }
-  if (/\p{Cc}/u.test(rowText)) {
-    throw new Error(
-      `line ${info.lines}: a cell holds a line break, tab or other control character`,
-    );
   }
   const result = schema.safeParse(record);
   if (!result.success) {

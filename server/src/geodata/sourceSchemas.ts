@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { STATE_CODES } from '../states';
 
-const textCell = z.string().trim().normalize('NFC');
+/** Labels are one line, so each run of whitespace or control characters becomes one space. */
+const textCell = z
+  .string()
+  .overwrite(text => text.replace(/[\s\p{Cc}]+/gu, ' '))
+  .trim()
+  .normalize('NFC');
 const requiredTextCell = textCell.min(1, 'expected a value');
 
 function createNumberCell(pattern: RegExp, example: string, range = z.number()) {
