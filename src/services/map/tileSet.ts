@@ -13,8 +13,8 @@ export const BRAZIL_BOUNDS: Bounds = { west: -74, south: -33.8, east: -32.3, nor
 /** The extent of the source layers. Everything outside is drawn as sea. */
 export const DATA_BOUNDS: Bounds = { west: -82, south: -42, east: -28, north: 13 };
 
-/** Covers half of a 1,400 dp wide view at the smallest scale at which a tile is shown. */
-const MARGIN_TILE_COUNT = 4;
+/** Covers half of a 1,080 dp wide view at the smallest scale at which a tile is shown. */
+const MARGIN_TILE_COUNT = 3;
 
 export interface TileAddress {
   z: number;
