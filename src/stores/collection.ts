@@ -2,16 +2,21 @@ import type { z } from 'zod';
 import { createStore } from 'zustand';
 import type { RecordIdentity } from '../domain/record';
 import type { Services } from '../services/types';
+import { mergeNewestFirst } from './mergeNewestFirst';
 import {
   createRecordKey,
   decodePolyline,
   decodeValue,
+  encodePolyline,
   encodeValue,
+  getAlternateKey,
   getPolylineKey,
+  getRecordId,
 } from './storedFormat';
 import { createTaskQueue } from './taskQueue';
 
-const READ_BATCH_SIZE = 200;
+/** Records per storage call. With their polylines they stay under the phone's 999 keys a write. */
+export const BATCH_SIZE = 200;
 
 export interface CollectionState<Summary> {
   /** The readable records loaded so far, newest first. */
@@ -31,10 +36,6 @@ export type Collection<Summary extends RecordIdentity> = ReturnType<
   typeof createCollection<Summary>
 >;
 
-function compareNewestFirst(a: RecordIdentity, b: RecordIdentity): number {
-  return a.createdAt + a.id < b.createdAt + b.id ? 1 : -1;
-}
-
 /**
  * The records of one kind, one storage key each. Every method rejects when storage fails, and the
  * state changes only after a write succeeds.
@@ -50,68 +51,89 @@ export function createCollection<Summary extends RecordIdentity>(
     unreadableKeys: [],
     polylines: new Map(),
   }));
-  const keyById = new Map<string, string>();
+  const entryById = new Map<string, { key: string; record: Summary }>();
   const enqueue = createTaskQueue();
 
   function findRecord(id: string): Summary | undefined {
-    return store.getState().records.find(record => record.id === id);
+    return entryById.get(id)?.record;
   }
 
   function getKey(record: RecordIdentity): string {
-    let key = keyById.get(record.id) ?? createRecordKey(kind, record);
+    let key = entryById.get(record.id)?.key ?? createRecordKey(kind, record);
     while (store.getState().unreadableKeys.includes(key)) {
-      key += '+';
+      key = getAlternateKey(key);
     }
     return key;
   }
 
-  function mergeRecords(records: Summary[]): Summary[] {
-    const ids = new Set(records.map(record => record.id));
-    const otherRecords = store.getState().records.filter(record => !ids.has(record.id));
-    return [...otherRecords, ...records].sort(compareNewestFirst);
-  }
-
-  async function loadBatch(targetCount: number): Promise<void> {
-    const state = store.getState();
-    const batchSize = Math.min(READ_BATCH_SIZE, targetCount - state.records.length);
-    const keys = state.pendingKeys.slice(0, Math.max(0, batchSize));
+  async function loadKeys(keys: string[]): Promise<void> {
     if (keys.length === 0) {
       return;
     }
     const values = await storage.getMany(keys);
+    // Read after the wait, because a retried start-up can reset the state during it.
+    const state = store.getState();
     const records: Summary[] = [];
     const unreadableKeys = [...state.unreadableKeys];
     for (const key of keys) {
       const record = decodeValue(values[key], schema);
       // A key that disagrees with the id in its value marks the value as damaged.
-      if (record && key.includes(record.id) && !keyById.has(record.id)) {
-        keyById.set(record.id, key);
+      if (record?.id === getRecordId(key) && !entryById.has(record.id)) {
+        entryById.set(record.id, { key, record });
         records.push(record);
       } else {
         unreadableKeys.push(key);
       }
     }
-    const pendingKeys = state.pendingKeys.slice(keys.length);
-    store.setState({ records: mergeRecords(records), pendingKeys, unreadableKeys });
+    const loadedKeys = new Set(keys);
+    store.setState({
+      records: mergeNewestFirst(state.records, records),
+      pendingKeys: state.pendingKeys.filter(key => !loadedKeys.has(key)),
+      unreadableKeys,
+    });
   }
 
-  async function writeRecords(writables: Writable<Summary>[]): Promise<void> {
-    const entries: Record<string, string> = {};
+  function loadNextBatch(targetCount: number): Promise<void> {
+    const { records, pendingKeys } = store.getState();
+    const missingCount = Math.max(0, targetCount - records.length);
+    return loadKeys(pendingKeys.slice(0, Math.min(BATCH_SIZE, missingCount)));
+  }
+
+  /** Reads the pending keys of `ids`, so that no write lands on a value that was never checked. */
+  async function loadIds(ids: string[]): Promise<void> {
+    const unloadedIds = new Set(ids.filter(id => !entryById.has(id)));
+    if (unloadedIds.size > 0) {
+      await loadKeys(store.getState().pendingKeys.filter(key => unloadedIds.has(getRecordId(key))));
+    }
+  }
+
+  /** A damaged polyline loads as null, so saving its record again leaves it untouched. */
+  function isPolylineStored(id: string, polyline: string | null): boolean {
+    return polyline === (entryById.has(id) ? store.getState().polylines.get(id) : null);
+  }
+
+  /** `shouldCachePolylines` is false for a bulk write, whose polylines would fill the memory. */
+  async function writeRecords(writables: Writable<Summary>[], shouldCachePolylines: boolean) {
+    const values: Record<string, string> = {};
     const polylines = new Map(store.getState().polylines);
-    const records = writables.map(writable => {
+    const entries = writables.map(writable => {
       // Parsing rejects a record that could not be read back, and drops its polyline.
       const record = schema.parse(writable);
+      const key = getKey(record);
       const { polyline } = writable;
-      entries[getKey(record)] = encodeValue(record);
-      if (polyline !== undefined) {
-        entries[getPolylineKey(getKey(record))] = encodeValue({ polyline });
+      values[key] = encodeValue(record);
+      if (polyline !== undefined && !isPolylineStored(record.id, polyline)) {
+        values[getPolylineKey(key)] = encodePolyline(polyline);
+      }
+      if (polyline !== undefined && (shouldCachePolylines || polylines.has(record.id))) {
         polylines.set(record.id, polyline);
       }
-      return record;
+      return { key, record };
     });
-    await storage.setMany(entries);
-    records.forEach(record => keyById.set(record.id, getKey(record)));
-    store.setState({ records: mergeRecords(records), polylines });
+    await storage.setMany(values);
+    entries.forEach(entry => entryById.set(entry.record.id, entry));
+    const records = entries.map(entry => entry.record);
+    store.setState(state => ({ records: mergeNewestFirst(state.records, records), polylines }));
   }
 
   /** Later than the stored version even if the clock went back, because merges compare it. */
@@ -122,7 +144,7 @@ export function createCollection<Summary extends RecordIdentity>(
   }
 
   /** Reads the polylines of `records`, in the same order, without keeping them in memory. */
-  async function readPolylines(records: Summary[]): Promise<(string | null)[]> {
+  async function readPolylines(records: Summary[]) {
     const keys = records.map(record => getPolylineKey(getKey(record)));
     const values = await storage.getMany(keys);
     return keys.map(key => decodePolyline(values[key]));
@@ -137,7 +159,7 @@ export function createCollection<Summary extends RecordIdentity>(
     reset(allKeys: string[]): void {
       const pendingKeys = allKeys.filter(key => key.startsWith(`${kind}:`));
       pendingKeys.sort().reverse();
-      keyById.clear();
+      entryById.clear();
       store.setState({ ...store.getInitialState(), pendingKeys });
     },
 
@@ -146,14 +168,16 @@ export function createCollection<Summary extends RecordIdentity>(
       const isComplete = ({ records, pendingKeys }: CollectionState<Summary>) =>
         records.length >= targetCount || pendingKeys.length === 0;
       while (!isComplete(store.getState())) {
-        await enqueue(() => loadBatch(targetCount));
+        await enqueue(() => loadNextBatch(targetCount));
       }
     },
 
     loadPolyline(id: string): Promise<string | null> {
       return enqueue(async () => {
+        await loadIds([id]);
         const record = findRecord(id);
-        const [polyline = null] = record ? await readPolylines([record]) : [];
+        const [stored] = record ? await readPolylines([record]) : [];
+        const polyline = stored?.polyline ?? null;
         store.setState(state => ({ polylines: new Map(state.polylines).set(id, polyline) }));
         return polyline;
       });
@@ -161,21 +185,31 @@ export function createCollection<Summary extends RecordIdentity>(
 
     /** Adds or replaces a record and sets its `updatedAt`. */
     save(record: Writable<Summary>): Promise<void> {
-      return enqueue(() => writeRecords([{ ...record, updatedAt: getUpdateTime(record.id) }]));
+      return enqueue(async () => {
+        await loadIds([record.id]);
+        await writeRecords([{ ...record, updatedAt: getUpdateTime(record.id) }], true);
+      });
     },
 
-    /** Writes records exactly as given, in one transaction. Call `load()` first. */
+    /** Writes records exactly as given, in one transaction. */
     restore(records: Writable<Summary>[]): Promise<void> {
-      return enqueue(() => writeRecords(records));
+      return enqueue(async () => {
+        await loadIds(records.map(record => record.id));
+        await writeRecords(records, false);
+      });
     },
 
     remove(id: string): Promise<void> {
       return enqueue(async () => {
-        const key = keyById.get(id);
+        await loadIds([id]);
+        const key = entryById.get(id)?.key;
         if (key) {
           await storage.removeMany([key, getPolylineKey(key)]);
-          keyById.delete(id);
-          store.setState(state => ({ records: state.records.filter(record => record.id !== id) }));
+          entryById.delete(id);
+          store.setState(state => ({
+            records: state.records.filter(record => record.id !== id),
+            polylines: new Map(state.polylines).set(id, null),
+          }));
         }
       });
     },

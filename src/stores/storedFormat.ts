@@ -5,11 +5,20 @@ import { polylineSchema } from '../domain/routingApi';
 
 export const SCHEMA_VERSION = 1;
 
-const storedPolylineSchema = z.object({ polyline: polylineSchema });
+const storedPolylineSchema = z.object({ polyline: polylineSchema.nullable() });
 
 /** Keys sort by creation time, so the newest records are found without reading any value. */
 export function createRecordKey(kind: string, record: RecordIdentity): string {
   return `${kind}:${record.createdAt}:${record.id}`;
+}
+
+/** Returns the key that a record takes when `key` holds an unreadable value. */
+export function getAlternateKey(key: string): string {
+  return `${key}+`;
+}
+
+export function getRecordId(key: string): string {
+  return key.slice(key.lastIndexOf(':') + 1).replace(/\++$/, '');
 }
 
 export function getPolylineKey(recordKey: string): string {
@@ -33,6 +42,13 @@ export function decodeValue<Value>(
   }
 }
 
-export function decodePolyline(text: string | null | undefined): string | null {
-  return decodeValue(text, storedPolylineSchema)?.polyline ?? null;
+/** Throws on a polyline that could not be read back. */
+export function encodePolyline(polyline: string | null): string {
+  return encodeValue(storedPolylineSchema.parse({ polyline }));
+}
+
+/** An absent value means that the record has no polyline. */
+export function decodePolyline(text: string | null | undefined) {
+  const stored = typeof text === 'string' ? decodeValue(text, storedPolylineSchema) : undefined;
+  return { polyline: stored?.polyline ?? null, isUnreadable: stored === null };
 }

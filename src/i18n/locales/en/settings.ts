@@ -123,7 +123,7 @@ export const settingsTexts: typeof source = {
       fromBackup: 'From the backup',
       kept_one: '1 item stays as it is: the phone’s is the same or newer.',
       kept_other: '{{count}} items stay as they are: the phone’s are the same or newer.',
-      deletesNothing: 'Nothing will be deleted.',
+      deletesNothing: 'Nothing will be deleted',
       confirm: 'Import',
       imported: 'Backup imported',
       interrupted:

@@ -120,7 +120,7 @@ export const settingsTexts = {
       fromBackup: 'Da cópia',
       kept_one: '1 item fica como está: o do celular é igual ou mais recente.',
       kept_other: '{{count}} itens ficam como estão: os do celular são iguais ou mais recentes.',
-      deletesNothing: 'Nada será apagado.',
+      deletesNothing: 'Nada será apagado',
       confirm: 'Restaurar',
       imported: 'Cópia restaurada',
       interrupted:
