@@ -1,5 +1,25 @@
+import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
+import { RecordPlaceholder } from '../../components/StorageStates';
+import { useStores } from '../../hooks/appContext';
+import { useRecord } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/types';
+import { RoutePlanner } from './RoutePlanner';
 
-export function RoutePlannerScreen() {
-  return <Screen title="RoutePlanner">{null}</Screen>;
+/** Matches no record: a new route has no id until it is saved. */
+const NO_ROUTE_ID = '';
+
+export function RoutePlannerScreen({ navigation, route }: ScreenProps<'RoutePlanner'>) {
+  const { t } = useTranslation();
+  const routeId = route.params?.routeId ?? NO_ROUTE_ID;
+  const { record, status, retry } = useRecord(useStores().routes, routeId);
+
+  if (routeId !== NO_ROUTE_ID && !record) {
+    return (
+      <Screen title={t('planner.title')} isScrollable={false}>
+        <RecordPlaceholder status={status} onRetry={retry} />
+      </Screen>
+    );
+  }
+  return <RoutePlanner savedRoute={record} onSaved={id => navigation.setParams({ routeId: id })} />;
 }

@@ -1,0 +1,38 @@
+import { NUMBER_RULES } from './numberRules';
+import { MAX_ROUTE_NAME_LENGTH, type RoutePoint } from './route';
+import type { Place, RouteResponse } from './routingApi';
+
+const MAX_UNREPORTED_ACCESS_SHARE = 0.05;
+export const MAX_RECENT_PLACE_COUNT = 10;
+
+export type DistanceError = 'tooShort' | 'tooLong';
+
+/** A route must fit the calculators' distance field. */
+export function findDistanceError(distanceKm: number): DistanceError | null {
+  if (distanceKm < NUMBER_RULES.distanceKm.min) {
+    return 'tooShort';
+  }
+  return distanceKm > NUMBER_RULES.distanceKm.max ? 'tooLong' : null;
+}
+
+/** Whether enough of the distance lies off the road network for the user to be told. */
+export function hasLargeAccessShare(route: Pick<RouteResponse, 'distanceKm' | 'accessDistanceKm'>) {
+  return route.accessDistanceKm / route.distanceKm > MAX_UNREPORTED_ACCESS_SHARE;
+}
+
+/** Returns "Santos" for "Porto de Santos, Santos, SP", and a label of another form unchanged. */
+function getTownName(label: string): string {
+  return /([^,]+), [A-Z]{2}$/.exec(label)?.[1]?.trim() ?? label;
+}
+
+/** Returns a name such as "São Paulo → Rio de Janeiro". */
+export function suggestRouteName(points: readonly RoutePoint[]): string {
+  const ends = [...points.slice(0, 1), ...points.slice(-1)];
+  const name = ends.map(point => getTownName(point.label)).join(' → ');
+  return name.slice(0, MAX_ROUTE_NAME_LENGTH);
+}
+
+export function addRecentPlace(recentPlaces: readonly Place[], place: Place): Place[] {
+  const otherPlaces = recentPlaces.filter(({ label }) => label !== place.label);
+  return [place, ...otherPlaces].slice(0, MAX_RECENT_PLACE_COUNT);
+}

@@ -1,0 +1,9 @@
+import { useEffect, useState } from 'react';
+import { useServices } from './appContext';
+
+export function useIsOnline(): boolean {
+  const { connectivity } = useServices();
+  const [isOnline, setIsOnline] = useState(true);
+  useEffect(() => connectivity.subscribe(setIsOnline), [connectivity]);
+  return isOnline;
+}

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { AppText } from '../../components/AppText';
+import { useCardStyles } from '../../components/Card';
+import { OptionRow } from '../../components/OptionRow';
+import { Sheet } from '../../components/Sheet';
+import { type DraftPoint, movePoint } from '../../domain/routePoints';
+import { useServices } from '../../hooks/appContext';
+import { getPinLabels } from '../../services/map/pins';
+import { getPointName } from './getPointName';
+import { PointRow } from './PointRow';
+
+const DRAG_ACTIVATION_DELAY_MS = 120;
+
+const getPointKey = (point: DraftPoint) => String(point.id);
+
+interface MoveSheetProps {
+  points: DraftPoint[];
+  point: DraftPoint;
+  onChange(points: DraftPoint[]): void;
+  onDismiss(): void;
+}
+
+/** Reorders without a drag, for screen readers and for anyone who taps the handle. */
+function MoveSheet({ points, point, onChange, onDismiss }: MoveSheetProps) {
+  const { t } = useTranslation();
+  const index = points.indexOf(point);
+
+  function moveToIndex(toIndex: number) {
+    onDismiss();
+    onChange(movePoint(points, index, toIndex));
+  }
+
+  return (
+    <Sheet title={point.text || getPointName(points, point, t)} onDismiss={onDismiss}>
+      <View>
+        {index > 0 && (
+          <OptionRow
+            icon="arrow-up"
+            label={t('planner.moveUp')}
+            onPress={() => moveToIndex(index - 1)}
+          />
+        )}
+        {index < points.length - 1 && (
+          <OptionRow
+            icon="arrow-down"
+            label={t('planner.moveDown')}
+            onPress={() => moveToIndex(index + 1)}
+          />
+        )}
+      </View>
+      <AppText variant="caption" color="textMuted">
+        {t('planner.dragHint')}
+      </AppText>
+    </Sheet>
+  );
+}
+
+interface PointListProps {
+  points: DraftPoint[];
+  /** The scroll view that follows a row dragged to its edge. */
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  onChange(points: DraftPoint[]): void;
+  onSearch(point: DraftPoint): void;
+}
+
+export function PointList({ points, scrollRef, onChange, onSearch }: PointListProps) {
+  const { t } = useTranslation();
+  const cardStyles = useCardStyles();
+  const { haptics } = useServices();
+  const [movedPointId, setMovedPointId] = useState<number | null>(null);
+  const movedPoint = points.find(point => point.id === movedPointId);
+  const pinLabels = getPinLabels(points);
+
+  return (
+    <View style={[cardStyles.surface, styles.card]}>
+      <Sortable.Grid
+        data={points}
+        keyExtractor={getPointKey}
+        customHandle
+        scrollableRef={scrollRef}
+        overDrag="vertical"
+        activeItemScale={1.02}
+        enableActiveItemSnap={false}
+        dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}
+        onOrderChange={() => haptics.play('selection')}
+        onDragEnd={({ fromIndex, toIndex }) => onChange(movePoint(points, fromIndex, toIndex))}
+        renderItem={({ item: point, index }) => (
+          <PointRow
+            point={point}
+            name={getPointName(points, point, t)}
+            pinLabel={pinLabels[index] ?? ''}
+            onSearch={() => onSearch(point)}
+            onMove={() => setMovedPointId(point.id)}
+            onRemove={() => onChange(points.filter(({ id }) => id !== point.id))}
+          />
+        )}
+      />
+      {movedPoint && (
+        <MoveSheet
+          points={points}
+          point={movedPoint}
+          onChange={onChange}
+          onDismiss={() => setMovedPointId(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ card: { overflow: 'hidden' } });
