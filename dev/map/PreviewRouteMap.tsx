@@ -24,9 +24,9 @@ function getCamera(scene: RouteScene, moved: MovedCamera): Camera {
 
 /** The browser's stand-in for the phone's map: the same tiles, route, pins and camera limits. */
 export function PreviewRouteMap(props: RouteMapProps) {
-  const { points, polyline, colorScheme, isInteractive, accessibilityLabel, style, ref } = props;
+  const { colorScheme, isInteractive, accessibilityLabel, style, ref } = props;
   const canvasRef = useRef<HTMLCanvasElement>(null);
-  const { scene, onLayout } = useRouteScene(points, polyline);
+  const { scene, onLayout, contentStyle } = useRouteScene(props);
   const [moved, setMoved] = useState<MovedCamera>(null);
   const [drawnFrame, setDrawnFrame] = useState<MapFrame | null>(null);
   const frame = useMemo(
@@ -74,22 +74,24 @@ export function PreviewRouteMap(props: RouteMapProps) {
       onLayout={onLayout}
       style={[styles.map, { backgroundColor: MAP_COLORS[colorScheme].land }, style]}
     >
-      <canvas
-        ref={canvasRef}
-        data-testid="route-map"
-        data-is-drawn={frame !== null && drawnFrame === frame}
-        data-has-route={Boolean(drawnFrame?.scene.line.length)}
-        style={isInteractive ? INTERACTIVE_CANVAS_STYLE : STATIC_CANVAS_STYLE}
-      />
-      {drawnFrame?.scene.pins.map(pin => {
-        const { x, y } = getViewPoint(pin, drawnFrame.camera, drawnFrame.scene.size);
-        return (
-          <View key={pin.label} testID="map-pin" style={[styles.pin, { left: x, top: y }]}>
-            <MapPin kind={pin.kind} label={pin.label} />
-          </View>
-        );
-      })}
-      <MapCredit colorScheme={colorScheme} style={styles.credit} />
+      <View style={contentStyle}>
+        <canvas
+          ref={canvasRef}
+          data-testid="route-map"
+          data-is-drawn={frame !== null && drawnFrame === frame}
+          data-has-route={Boolean(drawnFrame?.scene.line.length)}
+          style={isInteractive ? INTERACTIVE_CANVAS_STYLE : STATIC_CANVAS_STYLE}
+        />
+        {drawnFrame?.scene.pins.map(pin => {
+          const { x, y } = getViewPoint(pin, drawnFrame.camera, drawnFrame.scene.size);
+          return (
+            <View key={pin.label} testID="map-pin" style={[styles.pin, { left: x, top: y }]}>
+              <MapPin kind={pin.kind} label={pin.label} />
+            </View>
+          );
+        })}
+        <MapCredit colorScheme={colorScheme} style={styles.credit} />
+      </View>
     </View>
   );
 }

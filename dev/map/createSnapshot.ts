@@ -2,6 +2,7 @@
 import { getViewPoint } from '../../src/services/map/camera';
 import { CREDIT_LAYOUT, MAP_COLORS, MAP_CREDIT } from '../../src/services/map/mapStyle';
 import {
+  getMapPinScale,
   getPinShape,
   PIN_OUTLINE_WIDTH,
   PIN_SIZE,
@@ -11,32 +12,36 @@ import {
 import { WAYPOINT_COLORS } from '../../src/theme/colors';
 import { drawMap, loadVisibleTiles, type MapFrame } from './drawMap';
 
-const SNAPSHOT_PIXEL_RATIO = 4;
+const SNAPSHOT_PIXEL_RATIO = 3;
 const FONT_FAMILY = 'Roboto, system-ui, sans-serif';
 
 function drawPins(context: CanvasRenderingContext2D, { scene, camera }: MapFrame) {
   for (const pin of scene.pins) {
     const { x, y } = getViewPoint(pin, camera, scene.size);
     const { borderRadius, fontSize } = getPinShape(pin.kind);
-    const top = y - PIN_TAIL_HEIGHT - PIN_SIZE;
+    const top = -PIN_TAIL_HEIGHT - PIN_SIZE;
+    context.save();
+    context.translate(x, y);
+    context.scale(getMapPinScale(pin.kind), getMapPinScale(pin.kind));
 
     const badge = new Path2D();
-    badge.roundRect(x - PIN_SIZE / 2, top, PIN_SIZE, PIN_SIZE, borderRadius);
+    badge.roundRect(-PIN_SIZE / 2, top, PIN_SIZE, PIN_SIZE, borderRadius);
     context.strokeStyle = PIN_TEXT_COLOR;
     context.lineWidth = 2 * PIN_OUTLINE_WIDTH;
     context.stroke(badge);
 
     const tail = new Path2D();
-    tail.moveTo(x, y);
-    tail.lineTo(x - 1.5 * PIN_TAIL_HEIGHT, y - 2 * PIN_TAIL_HEIGHT);
-    tail.lineTo(x + 1.5 * PIN_TAIL_HEIGHT, y - 2 * PIN_TAIL_HEIGHT);
+    tail.moveTo(0, 0);
+    tail.lineTo(-1.5 * PIN_TAIL_HEIGHT, -2 * PIN_TAIL_HEIGHT);
+    tail.lineTo(1.5 * PIN_TAIL_HEIGHT, -2 * PIN_TAIL_HEIGHT);
     context.fillStyle = WAYPOINT_COLORS[pin.kind];
     context.fill(tail);
     context.fill(badge);
 
     context.fillStyle = PIN_TEXT_COLOR;
     context.font = `700 ${fontSize}px ${FONT_FAMILY}`;
-    context.fillText(pin.label, x, top + PIN_SIZE / 2 + 1);
+    context.fillText(pin.label, 0, top + PIN_SIZE / 2 + 1);
+    context.restore();
   }
 }
 

@@ -1,6 +1,6 @@
 import type RBush from 'rbush';
-import { TILE_SIZE } from '../../src/services/map/projection';
-import type { TileAddress } from '../../src/services/map/tileSet';
+import { getWorldSize, projectCoordinate, TILE_SIZE } from '../../src/services/map/projection';
+import { DATA_BOUNDS, type TileAddress } from '../../src/services/map/tileSet';
 import { drawLabelBackgrounds, drawLabelTexts } from './drawLabels';
 import { TILE_EXTENT, type MapLayers } from './mapData';
 import type { PlacedLabel } from './placeLabels';
@@ -15,6 +15,7 @@ import {
 } from './tileStyle';
 
 const POINT_FEATURE_TYPE = 1;
+const FADE_START_LATITUDE = -37.5;
 const DP_PER_UNIT = TILE_SIZE / TILE_EXTENT;
 
 /** Makes a layer's features one path, so that translucent ones do not darken where they cross. */
@@ -70,6 +71,32 @@ function drawTerrain(context: TileContext, layers: MapLayers, address: TileAddre
   replaceShape(context, COLORS.water, () => context.fill('evenodd'));
 }
 
+/** The land data ends in a straight line across Patagonia, which a tall view shows. */
+function fadeSouthernEdge(context: TileContext, { z, y }: TileAddress) {
+  const getTileY = (lat: number) =>
+    projectCoordinate({ lat, lon: 0 }).y * getWorldSize(z) - y * TILE_SIZE;
+  const [red, green, blue, waterAlpha] = COLORS.water;
+  const steps = [
+    ['destination-out', 1],
+    ['lighter', waterAlpha],
+  ] as const;
+  for (const [operation, endAlpha] of steps) {
+    const gradient = context.createLinearGradient(
+      0,
+      getTileY(FADE_START_LATITUDE),
+      0,
+      getTileY(DATA_BOUNDS.south),
+    );
+    gradient.addColorStop(0, formatColor([red, green, blue, 0]));
+    gradient.addColorStop(1, formatColor([red, green, blue, endAlpha]));
+    context.save();
+    context.globalCompositeOperation = operation;
+    context.fillStyle = gradient;
+    context.fillRect(0, 0, TILE_SIZE, TILE_SIZE);
+    context.restore();
+  }
+}
+
 export function drawFeatureTile(
   layers: MapLayers,
   labels: RBush<PlacedLabel>,
@@ -83,6 +110,7 @@ export function drawFeatureTile(
   const context = createTileContext();
   drawTerrain(context, layers, address);
   context.drawImage(lineContext.canvas, 0, 0, TILE_SIZE, TILE_SIZE);
+  fadeSouthernEdge(context, address);
   drawLabelTexts(context, labels, address, 'light');
   return context;
 }

@@ -16,7 +16,18 @@ function createRamp([red, green, blue, alpha]: Color, stepCount: number): Color[
   ]);
 }
 
-/** 16 colours, which fit in 4 bits a pixel. */
+/** Returns the colours between `from` and `to`, which are `stepCount` steps apart. */
+function createBlend(from: Color, to: Color, stepCount: number): Color[] {
+  return Array.from({ length: stepCount - 1 }, (_, index) => {
+    const toShare = (index + 1) / stepCount;
+    const fromAlpha = from[3] * (1 - toShare);
+    const toAlpha = to[3] * toShare;
+    const mixChannel = (channel: 0 | 1 | 2) =>
+      Math.round((from[channel] * fromAlpha + to[channel] * toAlpha) / (fromAlpha + toAlpha));
+    return [mixChannel(0), mixChannel(1), mixChannel(2), fromAlpha + toAlpha];
+  });
+}
+
 export const FEATURE_PALETTE: Color[] = [
   TRANSPARENT,
   COLORS.river,
@@ -24,6 +35,7 @@ export const FEATURE_PALETTE: Color[] = [
   COLORS.minorRoad,
   COLORS.shieldText,
   ...createRamp(COLORS.water, 2),
+  ...createBlend(COLORS.shade, COLORS.water, 6),
   ...createRamp(COLORS.border, 2),
   ...createRamp(COLORS.corridor, 3),
 

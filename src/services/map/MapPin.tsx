@@ -1,6 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { WAYPOINT_COLORS } from '../../theme/colors';
-import { getPinShape, PIN_OUTLINE_WIDTH, PIN_SIZE, PIN_TAIL_HEIGHT, PIN_TEXT_COLOR } from './pins';
+import {
+  getMapPinScale,
+  getPinShape,
+  PIN_OUTLINE_WIDTH,
+  PIN_SIZE,
+  PIN_TAIL_HEIGHT,
+  PIN_TEXT_COLOR,
+} from './pins';
 import { WaypointPin, type WaypointPinProps } from './WaypointPin';
 
 const OUTLINED_SIZE = PIN_SIZE + 2 * PIN_OUTLINE_WIDTH;
@@ -15,7 +22,10 @@ export const MAP_PIN_SIZE = {
 export function MapPin({ kind, label }: WaypointPinProps) {
   const borderRadius = getPinShape(kind).borderRadius + PIN_OUTLINE_WIDTH;
   return (
-    <View collapsable={false} style={MAP_PIN_SIZE}>
+    <View
+      collapsable={false}
+      style={[MAP_PIN_SIZE, { transform: [{ scale: getMapPinScale(kind) }] }]}
+    >
       <View style={[styles.outline, { borderRadius }]} />
       <View style={[styles.tail, { borderTopColor: WAYPOINT_COLORS[kind] }]} />
       <View style={styles.badge}>

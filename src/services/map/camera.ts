@@ -35,9 +35,13 @@ function getZoomToFit(lengthDp: number, worldLength: number): number {
   return Math.log2(Math.max(lengthDp, 1) / (worldLength * getWorldSize(0)));
 }
 
-/** Returns the zoom at which the data's extent fills the view's height. */
+/** Returns the zoom at which the data's height fills the view, or less if Brazil is too wide. */
 export function getMinZoom(size: Size): number {
-  return Math.max(getZoomToFit(size.height, DATA_AREA.bottom - DATA_AREA.top), MIN_TILE_ZOOM);
+  const zoom = Math.min(
+    getZoomToFit(size.height, DATA_AREA.bottom - DATA_AREA.top),
+    getZoomToFit(size.width - 2 * ROUTE_PADDING.horizontal, CENTER_AREA.right - CENTER_AREA.left),
+  );
+  return Math.max(zoom, MIN_TILE_ZOOM);
 }
 
 function constrainZoom(zoom: number, size: Size): number {
@@ -47,7 +51,9 @@ function constrainZoom(zoom: number, size: Size): number {
 /** Returns the nearest camera that is centred on Brazil and shows only what the tiles cover. */
 export function constrainCamera(camera: Camera, size: Size): Camera {
   const zoom = constrainZoom(camera.zoom, size);
-  const halfHeight = size.height / 2 / getWorldSize(zoom);
+  // A view taller than the data is centred on it.
+  const halfHeight =
+    Math.min(size.height / getWorldSize(zoom), DATA_AREA.bottom - DATA_AREA.top) / 2;
   const y = clampNumber(camera.y, CENTER_AREA.top, CENTER_AREA.bottom);
   return {
     x: clampNumber(camera.x, CENTER_AREA.left, CENTER_AREA.right),

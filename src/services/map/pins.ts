@@ -43,6 +43,11 @@ export const PIN_OUTLINE_WIDTH = 2;
 export const PIN_TAIL_HEIGHT = 6;
 export const PIN_TEXT_COLOR = '#FFFFFF';
 
+/** On the map, the points between the ends are smaller, so that they hide less of the route. */
+export function getMapPinScale(kind: WaypointKind): number {
+  return kind === 'origin' || kind === 'destination' ? 1 : 0.8;
+}
+
 export function getPinShape(kind: WaypointKind) {
   return kind === 'detour'
     ? { borderRadius: 7, fontSize: 11 }

@@ -37,28 +37,28 @@ function CreditMarker({ scene, colorScheme }: { scene: RouteScene; colorScheme: 
 }
 
 function RouteMap(props: RouteMapProps) {
-  const { points, polyline, colorScheme, isInteractive, accessibilityLabel, style, ref } = props;
-  const containerRef = useRef<View>(null);
+  const { colorScheme, isInteractive, accessibilityLabel, style, ref } = props;
+  const contentRef = useRef<View>(null);
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
-  const { scene, onLayout } = useRouteScene(points, polyline);
+  const { scene, onLayout, contentStyle, isForSnapshot } = useRouteScene(props);
   const readyScene = isReady ? scene : null;
   const waitUntilReady = useWaitForValue(readyScene);
-  const hasCreditMarker = Platform.OS === 'android' && !isInteractive;
+  const hasCreditMarker = Platform.OS === 'android' && isForSnapshot;
 
   useEffect(() => {
     if (readyScene) {
       const region = convertToRegion(readyScene.fittedCamera, readyScene.size);
-      mapRef.current?.animateToRegion(region, isInteractive ? CAMERA_ANIMATION_MS : 0);
+      mapRef.current?.animateToRegion(region, isForSnapshot ? 0 : CAMERA_ANIMATION_MS);
     }
-  }, [readyScene, isInteractive]);
+  }, [readyScene, isForSnapshot]);
 
   useImperativeHandle(ref, () => {
     function getViews() {
-      if (!mapRef.current || !containerRef.current) {
+      if (!mapRef.current || !contentRef.current) {
         throw new Error('The map was unmounted before takeSnapshot finished.');
       }
-      return { map: mapRef.current, container: containerRef.current };
+      return { map: mapRef.current, content: contentRef.current };
     }
     return { takeSnapshot: () => waitUntilReady().then(() => captureMap(getViews)) };
   }, [waitUntilReady]);
@@ -76,39 +76,39 @@ function RouteMap(props: RouteMapProps) {
 
   return (
     <View
-      ref={containerRef}
       accessible
       accessibilityRole="image"
       accessibilityLabel={accessibilityLabel}
-      collapsable={false}
       onLayout={onLayout}
       pointerEvents={isInteractive ? 'auto' : 'none'}
       style={[styles.container, { backgroundColor: MAP_COLORS[colorScheme].land }, style]}
     >
-      {scene && (
-        <MapView
-          ref={mapRef}
-          style={StyleSheet.absoluteFill}
-          {...getPlatformProps(scene)}
-          initialRegion={convertToRegion(scene.fittedCamera, scene.size)}
-          userInterfaceStyle={colorScheme}
-          scrollEnabled={isInteractive}
-          zoomEnabled={isInteractive}
-          rotateEnabled={false}
-          pitchEnabled={false}
-          toolbarEnabled={false}
-          zoomControlEnabled={false}
-          moveOnMarkerPress={false}
-          showsMyLocationButton={false}
-          onMapReady={() => setIsReady(true)}
-          onRegionChangeComplete={correctCamera}
-        >
-          <MapTileLayers colorScheme={colorScheme} />
-          <MapRouteLayers scene={scene} colorScheme={colorScheme} />
-          {hasCreditMarker && <CreditMarker scene={scene} colorScheme={colorScheme} />}
-        </MapView>
-      )}
-      {!hasCreditMarker && <MapCredit colorScheme={colorScheme} style={styles.credit} />}
+      <View ref={contentRef} collapsable={false} style={contentStyle}>
+        {scene && (
+          <MapView
+            ref={mapRef}
+            style={StyleSheet.absoluteFill}
+            {...getPlatformProps(scene)}
+            initialRegion={convertToRegion(scene.fittedCamera, scene.size)}
+            userInterfaceStyle={colorScheme}
+            scrollEnabled={isInteractive}
+            zoomEnabled={isInteractive}
+            rotateEnabled={false}
+            pitchEnabled={false}
+            toolbarEnabled={false}
+            zoomControlEnabled={false}
+            moveOnMarkerPress={false}
+            showsMyLocationButton={false}
+            onMapReady={() => setIsReady(true)}
+            onRegionChangeComplete={correctCamera}
+          >
+            <MapTileLayers colorScheme={colorScheme} />
+            <MapRouteLayers scene={scene} colorScheme={colorScheme} />
+            {hasCreditMarker && <CreditMarker scene={scene} colorScheme={colorScheme} />}
+          </MapView>
+        )}
+        {!hasCreditMarker && <MapCredit colorScheme={colorScheme} style={styles.credit} />}
+      </View>
     </View>
   );
 }

@@ -7,16 +7,16 @@ const CAPTURE_INTERVAL_MS = 300;
 const MAX_CAPTURE_COUNT = 5;
 
 /** Returns the mounted views, or throws when the map is gone. */
-type GetViews = () => { map: MapView; container: View };
+type GetViews = () => { map: MapView; content: View };
 
 function waitForDelay(delayMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, delayMs));
 }
 
-async function captureFrame({ map, container }: ReturnType<GetViews>): Promise<string> {
+async function captureFrame({ map, content }: ReturnType<GetViews>): Promise<string> {
   // On iOS, takeSnapshot draws Apple's map instead of the bundled tiles.
   if (Platform.OS === 'ios') {
-    return captureRef(container, { format: 'png', result: 'data-uri' });
+    return captureRef(content, { format: 'png', result: 'data-uri' });
   }
   return `data:image/png;base64,${await map.takeSnapshot({ format: 'png', result: 'base64' })}`;
 }

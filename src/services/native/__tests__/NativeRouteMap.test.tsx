@@ -255,7 +255,7 @@ describe('snapshot', () => {
   });
 
   test('Android has the credit inside the map, where the snapshot includes it', () => {
-    renderReadyMap('android', { isInteractive: false });
+    renderReadyMap('android', { isInteractive: false, ref: createRef() });
 
     expect(screen.getByTestId('MapView')).toContainElement(screen.getByText(MAP_CREDIT));
   });
@@ -265,6 +265,20 @@ describe('snapshot', () => {
 
     expect(await takeSnapshot('ios')).toBe('data:image/png;base64,BBBB');
     expect(mockMap.takeSnapshot).not.toHaveBeenCalled();
+  });
+
+  const getMapParent = () => screen.getByTestId('MapView').parent.parent;
+
+  test('a map for a snapshot is laid out larger than it is shown', () => {
+    renderReadyMap('ios', { isInteractive: false, ref: createRef() });
+
+    expect(getMapParent()).toHaveStyle({ width: 390 * 1.3, transform: [{ scale: 1 / 1.3 }] });
+  });
+
+  test('a still map with no handle keeps its size', () => {
+    renderReadyMap('ios', { isInteractive: false });
+
+    expect(getMapParent()).toHaveStyle({ width: 390, transform: [{ scale: 1 }] });
   });
 
   test('nothing is captured until the map is ready', async () => {
