@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { LoadStatus } from '../hooks/useLoadStatus';
 import { PAGE_PADDING } from '../theme/theme';
@@ -18,13 +18,16 @@ interface RecordListProps<Item> {
   /** Must be memoized. */
   renderRecord(record: Item): ReactElement;
   emptyState: ReactElement;
+  /** A change, such as a new search, scrolls the list back to its start. */
+  filterKey?: string;
 }
 
 const getRecordId = (record: { id: string }) => record.id;
 
 /** The list of a `useAllRecords` result, with its loading, failure and empty states. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
-  const { records, status, retry, unreadableCount, renderRecord, emptyState } = props;
+  const { records, status, retry, unreadableCount, renderRecord, emptyState, filterKey } = props;
+  const listRef = useRef<FlashListRef<Item>>(null);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const visibleRecords = useMemo(() => records.slice(0, visibleCount), [records, visibleCount]);
   const renderItem = useCallback(
@@ -36,6 +39,10 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       <UnreadableRecordsNotice count={unreadableCount} />
     </View>
   );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
 
   if (status === 'failed') {
     return <ReadFailure onRetry={retry} />;
@@ -55,6 +62,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   }
   return (
     <FlashList
+      ref={listRef}
       data={visibleRecords}
       keyExtractor={getRecordId}
       renderItem={renderItem}

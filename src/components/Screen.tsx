@@ -7,8 +7,8 @@ import { createStylesHook, PAGE_PADDING, TAB_BAR_HEIGHT } from '../theme/theme';
 import { layoutStyles } from './layoutStyles';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-/** Room under the focused input for its error message. */
-const KEYBOARD_CLEARANCE = 56;
+/** Room under the focused input for its error message or an offer's verdict. */
+const KEYBOARD_CLEARANCE = 96;
 
 interface ScreenProps extends ScreenHeaderProps {
   /** The main actions. The footer rises with the keyboard. */

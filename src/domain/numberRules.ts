@@ -94,3 +94,8 @@ export function createNumberSchema({ min, max }: NumberRule) {
     `must be between ${min} and ${max}`,
   );
 }
+
+/** Returns the stored form of an optional text, or null when it is empty or invalid. */
+export function readOptionalNumber(text: string, rule: NumberRule): string | null {
+  return text.trim() === '' ? null : (readNumber(text, rule).value?.toString() ?? null);
+}

@@ -7,3 +7,9 @@ export function normalizeSearchText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Returns a test of whether a normalized text holds every word of `query`. */
+export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
+  const words = normalizeSearchText(query).split(' ');
+  return normalizedText => words.every(word => normalizedText.includes(word));
+}

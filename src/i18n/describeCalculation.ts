@@ -1,8 +1,9 @@
 /** Texts about a calculation that the screens, the shared message and the reports all use. */
 import type { TFunction } from 'i18next';
+import type { CalculationSummary } from '../domain/calculation';
 import { formatDecimal, type DecimalSource, toDecimal } from '../domain/decimal';
 import { calculateFloorTerms, type FloorCoefficients } from '../domain/floor';
-import { formatQuantity } from '../domain/numberRules';
+import { formatDistance, formatQuantity } from '../domain/numberRules';
 import { type Offer, OFFER_AMOUNT_RULES } from '../domain/offer';
 import type { OfferVerdict } from '../domain/offerVerdict';
 
@@ -65,4 +66,17 @@ export function describeVerdict(offer: Offer, verdict: OfferVerdict, t: TFunctio
     ),
     minimumAmount: formatQuantity(verdict.minimumAmount, rule),
   };
+}
+
+type TitleSource = Pick<CalculationSummary, 'cargoType' | 'axles'>;
+
+export function suggestTitle({ cargoType, axles }: TitleSource, t: TFunction): string {
+  return t('calculations.suggestedTitle', { cargo: t(`cargoTypes.${cargoType}.name`), axles });
+}
+
+/** Formats as "1.070 km · Granel sólido · 7 eixos". */
+export function describeTrip(calculation: CalculationSummary, t: TFunction): string {
+  const { distanceKm, cargoType, axles } = calculation;
+  const cargoName = t(`cargoTypes.${cargoType}.name`);
+  return [formatDistance(distanceKm), cargoName, t('axles.count', { axles })].join(' · ');
 }

@@ -1,13 +1,19 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Calculation, QuickCalculation } from '../domain/calculation';
+import type { TripValues } from '../components/trip/tripValues';
+import type { Calculation, FullCalculation, QuickCalculation } from '../domain/calculation';
+import type { Offer } from '../domain/offer';
 import type { Route } from '../domain/route';
 
-interface CalculatorParams<Edited> {
+interface FullCalculatorParams {
   /** The calculation to edit. Saving keeps its id. */
-  calculation?: Edited;
+  calculation?: FullCalculation;
   /** Whether `calculation` exists nowhere else, so that going back would lose it. */
   isUnsaved?: boolean;
+  /** The values that a new calculation takes over from the quick calculator. */
+  quickValues?: { trip: TripValues; offer: Offer | null };
+  /** Links this route, also when the screen is already open. */
+  route?: Route;
 }
 
 /** Every tab has a stack with these screens, so that a flow stays in the tab where it began. */
@@ -16,8 +22,8 @@ export type StackParamList = {
   Routes: undefined;
   Calculations: undefined;
   Settings: undefined;
-  QuickCalculator: CalculatorParams<QuickCalculation> | undefined;
-  FullCalculator: (CalculatorParams<Calculation> & { route?: Route }) | undefined;
+  QuickCalculator: { calculation: QuickCalculation } | undefined;
+  FullCalculator: FullCalculatorParams | undefined;
   /** `draft` is a result that has not been saved. */
   Result: { calculationId: string; draft?: Calculation };
   PdfPreview: { calculationId: string };

@@ -1,9 +1,10 @@
 import type { FormApi } from 'final-form';
 import { createContext, type ReactNode, useContext, useState } from 'react';
-import { Form, useForm, useFormState } from 'react-final-form';
+import { Form, useForm } from 'react-final-form';
 import { useServices } from '../../hooks/appContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { Focusable } from './TextBox';
+import { useIsFormDirty } from './useFormSelector';
 
 /** By field name, in display order: a `NumberError` for a number field, a message for text. */
 export type FormErrors = Record<string, string | null | undefined>;
@@ -15,7 +16,7 @@ interface AppFormProps<Values> {
   /** A new object with different values resets the form. */
   initialValues: Values;
   validate(values: Values): FormErrors;
-  onSubmit(values: Values, form: FormApi<Values>): void;
+  onSubmit?(values: Values, form: FormApi<Values>): void;
   children: ReactNode;
 }
 
@@ -34,7 +35,7 @@ export function AppForm<Values extends object>(props: AppFormProps<Values>) {
         initialValues={initialValues}
         validate={listErrors}
         onSubmit={(values, form) => {
-          onSubmit(values, form);
+          onSubmit?.(values, form);
         }}
         subscription={NO_SUBSCRIPTION}
         render={() => children}
@@ -68,7 +69,20 @@ export function useSubmit(): () => void {
 
 /** Asks before leaving the screen while the form differs from its initial values. */
 export function UnsavedFormGuard({ isUnsaved = false }: { isUnsaved?: boolean }) {
-  const { dirty = false } = useFormState({ subscription: { dirty: true } });
-  useUnsavedChangesGuard(dirty || isUnsaved);
+  useUnsavedChangesGuard(useIsFormDirty() || isUnsaved);
   return null;
+}
+
+/** Returns a getter of the form's values. When they are invalid it shows why and gives null. */
+export function useValidValues<Values extends object>(): () => Values | null {
+  const form = useForm<Values>();
+  const submit = useSubmit();
+  return () => {
+    const { values, hasValidationErrors } = form.getState();
+    if (hasValidationErrors) {
+      submit();
+      return null;
+    }
+    return values;
+  };
 }

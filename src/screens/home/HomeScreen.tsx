@@ -13,9 +13,10 @@ import { Icon } from '../../components/Icon';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { UnreadableRecordsNotice } from '../../components/StorageStates';
+import { ReadFailure, UnreadableRecordsNotice } from '../../components/StorageStates';
 import { findEdition, isRevisionOverdue } from '../../domain/editions';
 import { useStores } from '../../hooks/appContext';
+import { useLoadStatus } from '../../hooks/useLoadStatus';
 import { useUnreadableCount } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { LATEST_CALCULATION_COUNT } from '../../stores/createStores';
@@ -37,14 +38,26 @@ function EditionLine({ today }: { today: string }) {
   );
 }
 
+function useLatestCalculations() {
+  const { calculations } = useStores();
+  const latestCalculations = useStore(
+    calculations.store,
+    useShallow(state => state.records.slice(0, LATEST_CALCULATION_COUNT)),
+  );
+  // A deletion leaves the list short, so the next record is read to fill it.
+  const isShort = latestCalculations.length < LATEST_CALCULATION_COUNT;
+  const refillList = useCallback(
+    async () => isShort && calculations.load(LATEST_CALCULATION_COUNT),
+    [calculations, isShort],
+  );
+  return { latestCalculations, ...useLoadStatus(refillList) };
+}
+
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const latestCalculations = useStore(
-    useStores().calculations.store,
-    useShallow(state => state.records.slice(0, LATEST_CALCULATION_COUNT)),
-  );
+  const { latestCalculations, status, retry } = useLatestCalculations();
   const openCalculation = useCallback(
     (calculationId: string) => navigation.navigate('Result', { calculationId }),
     [navigation],
@@ -55,13 +68,14 @@ export function HomeScreen() {
       <Shortcuts />
       <EditionLine today={today} />
       <UnreadableRecordsNotice count={useUnreadableCount()} />
-      {latestCalculations.length === 0 ? (
+      {latestCalculations.length === 0 && status !== 'failed' && (
         <EmptyState
           icon="truck-check-outline"
           title={t('calculations.emptyTitle')}
           message={t('calculations.emptyMessage')}
         />
-      ) : (
+      )}
+      {latestCalculations.length > 0 && (
         <View style={[layoutStyles.spread, styles.listHeader]}>
           <SectionTitle title={t('home.latest')} />
           <Button
@@ -81,6 +95,7 @@ export function HomeScreen() {
           onOpen={openCalculation}
         />
       ))}
+      {status === 'failed' && <ReadFailure onRetry={retry} />}
     </Screen>
   );
 }

@@ -1,5 +1,44 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppForm } from '../../components/form/AppForm';
+import { toOfferValues, validateOffer } from '../../components/offer/offerValues';
 import { Screen } from '../../components/Screen';
+import { RecordPlaceholder } from '../../components/StorageStates';
+import type { Calculation } from '../../domain/calculation';
+import { getOfferContext } from '../../domain/offerVerdict';
+import { useStores } from '../../hooks/appContext';
+import { useRecord } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/types';
+import { ResultView } from './ResultView';
 
-export function ResultScreen() {
-  return <Screen title="Result">{null}</Screen>;
+function ResultForm({ calculation, isDraft }: { calculation: Calculation; isDraft: boolean }) {
+  // Each saved version resets the form, even when its offer is the same as before.
+  const initialValues = useMemo(
+    () => ({ ...toOfferValues(calculation.offer), version: calculation }),
+    [calculation],
+  );
+  return (
+    <AppForm
+      initialValues={initialValues}
+      validate={values => validateOffer(values, getOfferContext(calculation))}
+    >
+      <ResultView calculation={calculation} isDraft={isDraft} />
+    </AppForm>
+  );
+}
+
+export function ResultScreen({ route }: ScreenProps<'Result'>) {
+  const { t } = useTranslation();
+  const { calculationId, draft } = route.params;
+  const { record, status, retry } = useRecord(useStores().calculations, calculationId);
+  const calculation = draft ?? record;
+
+  if (!calculation) {
+    return (
+      <Screen title={t('result.title')} isScrollable={false}>
+        <RecordPlaceholder status={status} onRetry={retry} />
+      </Screen>
+    );
+  }
+  return <ResultForm calculation={calculation} isDraft={draft !== undefined} />;
 }

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { SelectField } from '../../components/form/SelectField';
+import { type PickerOption, PickerSheet } from '../../components/PickerSheet';
+import { TripAxlesField } from '../../components/trip/TripFields';
+import { useTripValue } from '../../components/trip/tripValues';
+import type { Vehicle } from '../../domain/vehicle';
+import { useVehicles } from '../../hooks/useRecords';
+import { getVehicleValues } from './fullValues';
+import { useValuesChange } from './useValuesChange';
+
+/** Returns a function that opens the vehicle form and selects the vehicle that it adds. */
+function useVehicleAddition(vehicles: Vehicle[]) {
+  const navigation = useNavigation();
+  const changeValues = useValuesChange();
+  const [knownIds, setKnownIds] = useState<string[] | null>(null);
+  const addedVehicle = knownIds && vehicles.find(({ id }) => !knownIds.includes(id));
+
+  useEffect(() => {
+    if (addedVehicle) {
+      changeValues(getVehicleValues(addedVehicle));
+      setKnownIds(null);
+    }
+  }, [addedVehicle, changeValues]);
+
+  return () => {
+    setKnownIds(vehicles.map(({ id }) => id));
+    navigation.navigate('VehicleForm');
+  };
+}
+
+export function VehicleField() {
+  const { t } = useTranslation();
+  const changeValues = useValuesChange();
+  const vehicles = useVehicles();
+  const addVehicle = useVehicleAddition(vehicles);
+  const vehicle = useTripValue('vehicle');
+  const axles = useTripValue('axles');
+  const [isOpen, setIsOpen] = useState(false);
+
+  const options: PickerOption<string | null>[] = [
+    ...vehicles.map(option => ({
+      value: option.id,
+      icon: 'truck' as const,
+      label: option.name,
+      description: [t('axles.count', { axles: option.axles }), option.plate]
+        .filter(Boolean)
+        .join(' · '),
+    })),
+    { value: null, icon: 'tire', label: t('full.noVehicle') },
+  ];
+
+  function selectVehicle(id: string | null) {
+    const selected = vehicles.find(option => option.id === id);
+    changeValues(selected ? getVehicleValues(selected) : { vehicle: null });
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('full.vehicle')}
+        icon={vehicle ? 'truck' : 'tire'}
+        value={vehicle?.name ?? t('full.noVehicle')}
+        detail={vehicle ? t('axles.count', { axles: vehicle.axles }) : undefined}
+        hint={
+          vehicle && vehicle.axles !== axles ? t('full.substitutedAxles', { axles }) : undefined
+        }
+        onPress={() => setIsOpen(true)}
+      />
+      {!vehicle && <TripAxlesField />}
+      {isOpen && (
+        <PickerSheet
+          title={t('full.vehicle')}
+          options={options}
+          selectedValue={vehicle?.id ?? null}
+          onSelect={selectVehicle}
+          onDismiss={() => setIsOpen(false)}
+        >
+          <Button
+            variant="tonal"
+            icon="plus"
+            label={t('full.addVehicle')}
+            onPress={() => {
+              setIsOpen(false);
+              addVehicle();
+            }}
+          />
+        </PickerSheet>
+      )}
+    </>
+  );
+}
