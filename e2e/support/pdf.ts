@@ -1,6 +1,40 @@
+import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { extractImages, extractText, getDocumentProxy } from 'unpdf';
+import { MAP_COLORS } from '../../src/services/map/mapStyle';
 import type { AppDriver } from './app';
+
+/** Runs unpdf in the page, because its PDF.js needs iterator helpers, which Node 20 lacks. */
+async function readPdf(page: Page, path: string) {
+  const moduleUrls = { unpdf: '/unpdf/index.mjs', pdfjs: '/unpdf/pdfjs.mjs' };
+  await page.route(moduleUrls.unpdf, route => route.fulfill({ path: require.resolve('unpdf') }));
+  await page.route(moduleUrls.pdfjs, route =>
+    route.fulfill({ path: require.resolve('unpdf/pdfjs') }),
+  );
+  const options = {
+    moduleUrls,
+    bytes: new Uint8Array(await readFile(path)),
+    routeColor: [...Buffer.from(MAP_COLORS.light.route.slice(1), 'hex')],
+  };
+
+  return page.evaluate(async ({ moduleUrls: urls, bytes, routeColor }) => {
+    const unpdf: typeof import('unpdf') = await import(urls.unpdf);
+    await unpdf.definePDFJSModule(() => import(urls.pdfjs));
+    const pdf = await unpdf.getDocumentProxy(bytes);
+    const { text } = await unpdf.extractText(pdf);
+    const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
+    const images = (await unpdf.extractImages(pdf, 1)).map(({ data, channels }) => {
+      const startsRoutePixel = (_: number, offset: number) =>
+        offset % channels === 0 && routeColor.every((byte, index) => data[offset + index] === byte);
+      return { routePixelCount: data.filter(startsRoutePixel).length };
+    });
+    return {
+      pages: text.map(pageText => pageText.replace(/\s+/g, ' ')),
+      sizeMm: [width, height].map(points => Math.round((points / 72) * 25.4)),
+      /** The images of the first page. */
+      images,
+    };
+  }, options);
+}
 
 /** Presses `buttonName` and reads the PDF that the preview then downloads. */
 export async function downloadPdf(app: AppDriver, buttonName: string) {
@@ -8,29 +42,6 @@ export async function downloadPdf(app: AppDriver, buttonName: string) {
     app.page.waitForEvent('download', { timeout: 60_000 }),
     app.press(buttonName),
   ]);
-  const pdf = await getDocumentProxy(new Uint8Array(await readFile(await download.path())));
-  const { text } = await extractText(pdf);
-  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
-  const pages = text.map(pageText => pageText.replace(/\s+/g, ' '));
-  return {
-    name: download.suggestedFilename(),
-    pages,
-    text: pages.join(' '),
-    sizeMm: [width, height].map(points => Math.round((points / 72) * 25.4)),
-    images: await extractImages(pdf, 1),
-  };
-}
-
-type PdfImage = Awaited<ReturnType<typeof extractImages>>[number];
-
-/** Counts the pixels of exactly `color`, given as #RRGGBB. */
-export function countPixels({ data, channels }: PdfImage, color: string): number {
-  const expectedBytes = Buffer.from(color.slice(1), 'hex');
-  let pixelCount = 0;
-  for (let offset = 0; offset < data.length; offset += channels) {
-    if (expectedBytes.every((byte, index) => data[offset + index] === byte)) {
-      pixelCount++;
-    }
-  }
-  return pixelCount;
+  const pdf = await readPdf(app.page, await download.path());
+  return { ...pdf, name: download.suggestedFilename(), text: pdf.pages.join(' ') };
 }

@@ -43,7 +43,7 @@ test('a search with no match offers to show all', async () => {
 test('a tap opens the result', async () => {
   await openList();
 
-  await press(/Soja de Sorriso.*10\.448,68/);
+  await press(/^Lane: Soja/);
 
   expect(screen.getByText('Where the money goes')).toBeVisible();
 });
