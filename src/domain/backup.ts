@@ -49,7 +49,10 @@ const recordsSchema = z.object({
   quoteSequence: createSingletonSchema('quoteSequence', quoteSequenceSchema),
 });
 
-const headerSchema = z.object({ app: z.literal(APP_ID), backupVersion: z.number().int().min(1) });
+const headerSchema = z.object({
+  app: z.literal(APP_ID),
+  backupVersion: z.coerce.number().int().min(1),
+});
 const backupSchema = z.object({ exportedAt: timestampSchema, records: recordsSchema });
 
 export const RECORD_KINDS = recordsSchema.keyof().options;
