@@ -46,13 +46,17 @@ export function createPlazaLocator(rows: TollRow[]) {
   const index = createPointIndex(rows);
 
   function findContacts(start: Point, end: Point): PlazaContact[] {
-    return index
-      .search(
-        Math.min(start.x, end.x) - SEARCH_MARGIN_DEGREES,
-        Math.min(start.y, end.y) - SEARCH_MARGIN_DEGREES,
-        Math.max(start.x, end.x) + SEARCH_MARGIN_DEGREES,
-        Math.max(start.y, end.y) + SEARCH_MARGIN_DEGREES,
-      )
+    const rowIndexes = index.search(
+      Math.min(start.x, end.x) - SEARCH_MARGIN_DEGREES,
+      Math.min(start.y, end.y) - SEARCH_MARGIN_DEGREES,
+      Math.max(start.x, end.x) + SEARCH_MARGIN_DEGREES,
+      Math.max(start.y, end.y) + SEARCH_MARGIN_DEGREES,
+    );
+    // Nearly every segment of a route takes this exit.
+    if (rowIndexes.length === 0) {
+      return [];
+    }
+    return rowIndexes
       .flatMap(rowIndex => {
         const row = rows[rowIndex];
         return row?.kind === 'main_line'
