@@ -25,7 +25,7 @@ export const MAX_ZOOM = MAX_TILE_ZOOM + 0.49;
 const SINGLE_POINT_ZOOM = 7;
 
 /** In dp. A pin stands above its point, under the credit; the town's name hangs below it. */
-const ROUTE_PADDING = { top: 50, bottom: 30, horizontal: 40 };
+const ROUTE_PADDING = { top: 50, bottom: 30, horizontal: 48 };
 const COUNTRY_PADDING = { top: 12, bottom: 12, horizontal: 12 };
 
 const CENTER_AREA = projectBounds(BRAZIL_BOUNDS);
