@@ -20,16 +20,16 @@ export function hasLargeAccessShare(route: Pick<RouteResponse, 'distanceKm' | 'a
   return route.accessDistanceKm / route.distanceKm > MAX_UNREPORTED_ACCESS_SHARE;
 }
 
-/** Returns "Santos" for "Porto de Santos, Santos, SP", and a label of another form unchanged. */
-function getTownName(label: string): string {
-  return /([^,]+), [A-Z]{2}$/.exec(label)?.[1]?.trim() ?? label;
+/** Returns the town and state of each end: "Santos, SP" for "Porto de Santos, Santos, SP". */
+export function listEndTowns(points: readonly RoutePoint[]): string[] {
+  const ends = [...points.slice(0, 1), ...points.slice(-1)];
+  return ends.map(({ label }) => label.split(', ').slice(-2).join(', '));
 }
 
 /** Returns a name such as "São Paulo → Rio de Janeiro". */
 export function suggestRouteName(points: readonly RoutePoint[]): string {
-  const ends = [...points.slice(0, 1), ...points.slice(-1)];
-  const name = ends.map(point => getTownName(point.label)).join(' → ');
-  return name.slice(0, MAX_ROUTE_NAME_LENGTH);
+  const townNames = listEndTowns(points).map(town => town.replace(/, [A-Z]{2}$/, ''));
+  return townNames.join(' → ').slice(0, MAX_ROUTE_NAME_LENGTH);
 }
 
 export function addRecentPlace(recentPlaces: readonly Place[], place: Place): Place[] {

@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
-import { IconButton } from '../../components/IconButton';
+import { Icon } from '../../components/Icon';
 import { layoutStyles } from '../../components/layoutStyles';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SheetPortal } from '../../components/Sheet';
+import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../hooks/appContext';
 import type { RouteMapProps } from '../../services/types';
-import { createStylesHook, MIN_TARGET_SIZE, useAppTheme } from '../../theme/theme';
+import { createStylesHook, useAppTheme } from '../../theme/theme';
 
 /** How far the rounded content below covers the map. */
 export const MAP_OVERLAP = 16;
-const MAP_SHARE_OF_WINDOW = 0.33;
+const MAP_ASPECT_RATIO = 1.45;
 const MAX_MAP_HEIGHT = 300;
 
 type PlannerMapProps = Pick<RouteMapProps, 'points' | 'polyline'>;
@@ -23,9 +24,8 @@ export function PlannerMap({ points, polyline }: PlannerMapProps) {
   const styles = useStyles();
   const { RouteMap } = useServices();
   const colorScheme = useAppTheme().dark ? 'dark' : 'light';
-  const height = Math.min(MAX_MAP_HEIGHT, useWindowDimensions().height * MAP_SHARE_OF_WINDOW);
+  const height = Math.min(MAX_MAP_HEIGHT, useWindowDimensions().width / MAP_ASPECT_RATIO);
   const [isExpanded, setIsExpanded] = useState(false);
-  const expandMap = () => setIsExpanded(true);
   const collapseMap = () => setIsExpanded(false);
   const mapProps = {
     points,
@@ -38,20 +38,14 @@ export function PlannerMap({ points, polyline }: PlannerMapProps) {
   return (
     <View style={{ height }}>
       <RouteMap {...mapProps} isInteractive={false} />
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
+      <Touchable
+        aria-label={t('planner.expandMap')}
+        onPress={() => setIsExpanded(true)}
         style={StyleSheet.absoluteFill}
-        onPress={expandMap}
-      />
-      <View style={styles.expandButton}>
-        <IconButton
-          icon="arrow-expand"
-          label={t('planner.expandMap')}
-          color="textSecondary"
-          onPress={expandMap}
-        />
-      </View>
+        contentStyle={styles.expandIcon}
+      >
+        <Icon name="arrow-expand" color="textSecondary" size={16} />
+      </Touchable>
       {isExpanded && (
         <SheetPortal>
           <Modal
@@ -73,11 +67,12 @@ export function PlannerMap({ points, polyline }: PlannerMapProps) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  expandButton: {
+  expandIcon: {
     position: 'absolute',
-    right: 8,
-    bottom: MAP_OVERLAP + 8,
-    borderRadius: MIN_TARGET_SIZE,
+    right: 6,
+    bottom: MAP_OVERLAP + 6,
+    padding: 5,
+    borderRadius: 8,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
@@ -75,6 +75,19 @@ export function PointList({ points, scrollRef, onChange, onSearch }: PointListPr
   const [movedPointId, setMovedPointId] = useState<number | null>(null);
   const movedPoint = points.find(point => point.id === movedPointId);
   const pinLabels = getPinLabels(points);
+  const isReorderingRef = useRef(false);
+
+  function handleOrderChange() {
+    isReorderingRef.current = true;
+    haptics.play('selection');
+  }
+
+  /** The release that ends a drag can also be reported as a press of the handle. */
+  function openMoveSheet(point: DraftPoint) {
+    if (!isReorderingRef.current) {
+      setMovedPointId(point.id);
+    }
+  }
 
   return (
     <View style={[cardStyles.surface, styles.card]}>
@@ -87,7 +100,10 @@ export function PointList({ points, scrollRef, onChange, onSearch }: PointListPr
         activeItemScale={1.02}
         enableActiveItemSnap={false}
         dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}
-        onOrderChange={() => haptics.play('selection')}
+        onOrderChange={handleOrderChange}
+        onActiveItemDropped={() => {
+          isReorderingRef.current = false;
+        }}
         onDragEnd={({ fromIndex, toIndex }) => onChange(movePoint(points, fromIndex, toIndex))}
         renderItem={({ item: point, index }) => (
           <PointRow
@@ -95,7 +111,7 @@ export function PointList({ points, scrollRef, onChange, onSearch }: PointListPr
             name={getPointName(points, point, t)}
             pinLabel={pinLabels[index] ?? ''}
             onSearch={() => onSearch(point)}
-            onMove={() => setMovedPointId(point.id)}
+            onMove={() => openMoveSheet(point)}
             onRemove={() => onChange(points.filter(({ id }) => id !== point.id))}
           />
         )}

@@ -64,11 +64,11 @@ export function PointRow({ point, name, pinLabel, onSearch, onMove, onRemove }: 
 
 const useStyles = createStylesHook(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
-  field: { paddingLeft: 14, paddingVertical: 9 },
+  field: { paddingLeft: 12, paddingVertical: 9, gap: 8 },
   divider: {
     position: 'absolute',
-    left: 14,
-    right: 14,
+    left: 12,
+    right: 12,
     bottom: 0,
     height: 1,
     backgroundColor: colors.border,

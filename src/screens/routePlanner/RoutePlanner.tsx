@@ -29,9 +29,10 @@ interface RoutePlannerProps {
   /** The stored version of the route being edited; null for a new route. */
   savedRoute: Route | null;
   onSaved(routeId: string): void;
+  onDeleted(): void;
 }
 
-export function RoutePlanner({ savedRoute, onSaved }: RoutePlannerProps) {
+export function RoutePlanner({ savedRoute, onSaved, onDeleted }: RoutePlannerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -135,6 +136,7 @@ export function RoutePlanner({ savedRoute, onSaved }: RoutePlannerProps) {
           onRename={() => setRouteToName(savedRoute)}
           onSaveAsNew={() => setRouteToName(createRecord(null))}
           onRecalculate={calculateRoute}
+          onDeleted={onDeleted}
           onDismiss={() => setIsMenuOpen(false)}
         />
       )}

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { RecordPlaceholder } from '../../components/StorageStates';
@@ -13,6 +14,14 @@ export function RoutePlannerScreen({ navigation, route }: ScreenProps<'RoutePlan
   const { t } = useTranslation();
   const routeId = route.params?.routeId ?? NO_ROUTE_ID;
   const { record, status, retry } = useRecord(useStores().routes, routeId);
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // An effect runs after the planner has unmounted, so its unsaved-changes guard does not ask.
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
 
   if (routeId !== NO_ROUTE_ID && !record) {
     return (
@@ -21,5 +30,11 @@ export function RoutePlannerScreen({ navigation, route }: ScreenProps<'RoutePlan
       </Screen>
     );
   }
-  return <RoutePlanner savedRoute={record} onSaved={id => navigation.setParams({ routeId: id })} />;
+  return (
+    <RoutePlanner
+      savedRoute={record}
+      onSaved={id => navigation.setParams({ routeId: id })}
+      onDeleted={() => setIsDeleted(true)}
+    />
+  );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OptionRow } from '../../components/OptionRow';
@@ -14,19 +13,19 @@ interface SavedRouteMenuProps {
   onRename(): void;
   onSaveAsNew(): void;
   onRecalculate(): void;
+  onDeleted(): void;
   onDismiss(): void;
 }
 
 export function SavedRouteMenu(props: SavedRouteMenuProps) {
-  const { savedRoute, plan, onRename, onSaveAsNew, onRecalculate, onDismiss } = props;
+  const { savedRoute, plan, onRename, onSaveAsNew, onRecalculate, onDeleted, onDismiss } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const requestDeletion = useRouteDeletion();
 
   async function deleteRoute() {
     if (await requestDeletion(savedRoute.id)) {
-      navigation.goBack();
+      onDeleted();
     }
   }
 

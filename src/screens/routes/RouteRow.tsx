@@ -8,6 +8,7 @@ import { layoutStyles } from '../../components/layoutStyles';
 import { Touchable } from '../../components/Touchable';
 import { formatDistance } from '../../domain/numberRules';
 import type { RouteSummary } from '../../domain/route';
+import { listEndTowns } from '../../domain/routeRules';
 import { countWaypoints } from '../../domain/routingApi';
 import { formatDuration } from '../../i18n/formatDuration';
 
@@ -36,8 +37,8 @@ export function RouteRow({ route, onPress }: { route: RouteSummary; onPress(): v
         <AppText variant="medium" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={3}>
-          {`${points[0]?.label} → ${points[points.length - 1]?.label}`}
+        <AppText variant="caption" color="textMuted">
+          {listEndTowns(points).join(' → ')}
         </AppText>
         <View style={styles.figures}>
           <AppText variant="strong">{formatDistance(distanceKm)}</AppText>
