@@ -6,7 +6,6 @@ import {
   buildVehicle,
   TRIP_COSTS,
 } from '../../src/testing/records';
-import { PDF_ENDPOINT_PATH } from '../../dev/pdf/pdfEndpoint';
 import { openPdfPreview } from '../support/pdfPreview';
 import { test } from './capture';
 
@@ -20,7 +19,7 @@ test('report', async ({ app, t, capture }) => {
   await app.press(t('pdfPreview.share'));
   await capture('pdf-failed');
   await app.setControls({ faults: [] });
-  await app.page.route(`**${PDF_ENDPOINT_PATH}`, () => {});
+  await app.page.route('/render-pdf', () => {});
   await app.press(t('actions.retry'));
   await capture('pdf-generating');
 });

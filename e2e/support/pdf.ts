@@ -19,12 +19,18 @@ async function readPdf(page: Page, path: string) {
   return page.evaluate(async ({ moduleUrls: urls, bytes, routeColor }) => {
     const unpdf: typeof import('unpdf') = await import(urls.unpdf);
     await unpdf.definePDFJSModule(() => import(urls.pdfjs));
-    const pdf = await unpdf.getDocumentProxy(bytes);
+    const pdf = await unpdf.getDocumentProxy(bytes, {
+      // Either option would give images as bitmaps, which extractImages skips.
+      isOffscreenCanvasSupported: false,
+      isImageDecoderSupported: false,
+    });
     const { text } = await unpdf.extractText(pdf);
     const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
-    const images = (await unpdf.extractImages(pdf, 1)).map(({ data, channels }) => {
+    const images = (await unpdf.extractImages(pdf, 1)).map(({ data }) => {
+      const bytesPerPixel = 4;
       const startsRoutePixel = (_: number, offset: number) =>
-        offset % channels === 0 && routeColor.every((byte, index) => data[offset + index] === byte);
+        offset % bytesPerPixel === 0 &&
+        routeColor.every((byte, index) => data[offset + index] === byte);
       return { routePixelCount: data.filter(startsRoutePixel).length };
     });
     return {

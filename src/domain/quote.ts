@@ -1,6 +1,13 @@
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
+import { toIsoDate } from './dates';
 import { createNumberSchema, NUMBER_RULES } from './numberRules';
-import { recordFields } from './record';
+import { recordFields, type RecordIdentity } from './record';
+
+export const MAX_PARTY_NAME_LENGTH = 80;
+export const MAX_NOTES_LENGTH = 600;
+export const DEFAULT_VALIDITY_DAYS = 7;
 
 /** The details of a client quote, stored with its calculation. */
 export const quoteSchema = z.object({
@@ -28,3 +35,20 @@ export const quoteSequenceSchema = z.object({
 
 export type Quote = z.infer<typeof quoteSchema>;
 export type Issuer = z.infer<typeof issuerSchema>;
+export type IssuerDetails = Omit<Issuer, keyof RecordIdentity>;
+
+/** The fields of a quote that the user chooses. */
+export type QuoteTerms = Omit<Quote, 'number' | 'issuedOn'>;
+
+export function formatQuoteNumber(quote: Quote): string {
+  return String(quote.number).padStart(4, '0');
+}
+
+/** A quote is valid through the whole of `validUntil`. */
+export function isQuoteExpired(quote: Pick<Quote, 'validUntil'>, today: string): boolean {
+  return quote.validUntil < today;
+}
+
+export function getDefaultValidityDate(today: string): string {
+  return toIsoDate(addDays(parseISO(today), DEFAULT_VALIDITY_DAYS));
+}

@@ -40,6 +40,7 @@ test.each([
   ['+55 11 90000-0000', '+55 11 90000-0000'],
   ['08001234567', '0800 123 4567'],
   ['90000-0000', null],
+  ['123', null],
 ])('reads the phone %j as %j', (text, expected) => {
   expect(parsePhone(text)).toBe(expected);
 });
