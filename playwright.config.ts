@@ -5,7 +5,8 @@ const previewPort = Number(process.env.E2E_PORT ?? 5273);
 const backendPort = previewPort + 1;
 const backendUrl = `http://127.0.0.1:${backendPort}`;
 const workDirectory = `${__dirname}/dist/e2e-${previewPort}`;
-const viteOptions = `--config dev/vite.config.mts --outDir "${workDirectory}/preview"`;
+// Each run has its own port and output directory, so Vite's one-process-per-project lock is off.
+const viteOptions = `--bypass-lock --config dev/vite.config.mts --outDir "${workDirectory}/preview"`;
 
 /** The tests drive a production build of the preview, over the real backend on its test network. */
 export default defineConfig({

@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { CARD_RADIUS, createStylesHook } from '../theme/theme';
 import { AppText } from './AppText';
@@ -20,9 +21,11 @@ export function DeletableRow({ id, deleteLabel, onDelete, children }: DeletableR
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   useEffect(() => {
     swipeableRef.current?.reset();
+    setIsSwiped(false);
   }, [id]);
 
   function requestDeletion() {
@@ -34,6 +37,8 @@ export function DeletableRow({ id, deleteLabel, onDelete, children }: DeletableR
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
         <Touchable
           aria-label={deleteLabel}
@@ -48,7 +53,8 @@ export function DeletableRow({ id, deleteLabel, onDelete, children }: DeletableR
         </Touchable>
       )}
     >
-      {children}
+      {/* Releasing a swipe must not count as a tap on the row. */}
+      <View style={isSwiped && styles.swipedRow}>{children}</View>
     </Swipeable>
   );
 }
@@ -60,5 +66,6 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.dangerTint,
   },
+  swipedRow: { pointerEvents: 'none' },
   actionContent: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,6 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 import type { LoadStatus } from '../hooks/useLoadStatus';
 import { PAGE_PADDING } from '../theme/theme';
 import { SkeletonList } from './SkeletonList';
@@ -27,6 +29,7 @@ const getRecordId = (record: { id: string }) => record.id;
 /** The list of a `useAllRecords` result, with its loading, failure and empty states. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
   const { records, status, retry, unreadableCount, renderRecord, emptyState, filterKey } = props;
+  const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const visibleRecords = useMemo(() => records.slice(0, visibleCount), [records, visibleCount]);
@@ -60,7 +63,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       </ScrollView>
     );
   }
-  return (
+  const list = (
     <FlashList
       ref={listRef}
       data={visibleRecords}
@@ -77,10 +80,21 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       }
     />
   );
+  return (
+    <>
+      {list}
+      {status === 'loading' && (
+        <View style={styles.progress}>
+          <ProgressBar indeterminate aria-label={t('loading')} />
+        </View>
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
   content: { padding: PAGE_PADDING },
+  progress: { height: 4 },
   empty: { flexGrow: 1 },
   row: { paddingBottom: 10 },
 });

@@ -1,14 +1,19 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, PAGE_PADDING, TAB_BAR_HEIGHT } from '../theme/theme';
 import { layoutStyles } from './layoutStyles';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-/** Room under the focused input for its error message or an offer's verdict. */
-const KEYBOARD_CLEARANCE = 96;
+/**
+ * The room kept under the focused input for its error or an offer's verdict. A short phone gets
+ * less, or the input itself would scroll under the header.
+ */
+function getKeyboardClearance(windowHeight: number): number {
+  return Math.min(96, Math.max(8, windowHeight - 620));
+}
 
 interface ScreenProps extends ScreenHeaderProps {
   /** The main actions. The footer rises with the keyboard. */
@@ -21,6 +26,7 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({ footer, isScrollable = true, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const navigation = useNavigation();
   const { key } = useRoute();
   const isRootScreen = useNavigationState(state => state.routes[0]?.key === key);
@@ -33,7 +39,7 @@ export function Screen({ footer, isScrollable = true, children, ...headerProps }
         <KeyboardAwareScrollView
           style={layoutStyles.fill}
           contentContainerStyle={styles.content}
-          bottomOffset={footerHeight + KEYBOARD_CLEARANCE}
+          bottomOffset={footerHeight + getKeyboardClearance(windowHeight)}
           keyboardShouldPersistTaps="handled"
         >
           {children}

@@ -1,12 +1,29 @@
-import { useField } from 'react-final-form';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-final-form';
 import { useInputRegistration } from './AppForm';
 import { FieldFrame } from './FieldFrame';
 import { TextBox, type TextBoxProps } from './TextBox';
 
+interface TextFieldState {
+  value?: string;
+  error?: string;
+  touched?: boolean;
+}
+
 const SUBSCRIPTION = { value: true, error: true, touched: true };
 
-/** Keeps an emptied field as '' instead of removing it from the form's values. */
-const keepText = (text: string) => text;
+/**
+ * Stands in for `useField`, which in react-final-form 7.0.1 resets a field to its initial value
+ * on mount. That would discard a value that was set while a conditional field was hidden.
+ */
+function useFieldState(name: string): TextFieldState {
+  const form = useForm();
+  const [state, setState] = useState<TextFieldState>(() => ({
+    value: form.getState().values[name],
+  }));
+  useEffect(() => form.registerField(name, setState, SUBSCRIPTION), [form, name]);
+  return state;
+}
 
 interface TextFieldProps extends Omit<TextBoxProps, 'value' | 'onChangeText' | 'onBlur'> {
   name: string;
@@ -23,30 +40,31 @@ interface TextFieldProps extends Omit<TextBoxProps, 'value' | 'onChangeText' | '
 /** A text field of an `AppForm`. */
 export function TextField(props: TextFieldProps) {
   const { name, label, hint, formatOnBlur, describeError, isValidatedLive, ...boxProps } = props;
-  const { input, meta } = useField<string>(name, { subscription: SUBSCRIPTION, parse: keepText });
+  const form = useForm();
+  const { value = '', error, touched } = useFieldState(name);
   const registerInput = useInputRegistration(name);
-  const isErrorShown = !!meta.error && (meta.touched || (isValidatedLive && input.value !== ''));
+  const shownError = touched || (isValidatedLive && value !== '') ? error : undefined;
 
   function handleBlur() {
-    if (formatOnBlur && !meta.error && input.value.trim() !== '') {
-      input.onChange(formatOnBlur(input.value));
+    if (formatOnBlur && !error && value.trim() !== '') {
+      form.change(name, formatOnBlur(value));
     }
-    input.onBlur();
+    form.blur(name);
   }
 
   return (
     <FieldFrame
       label={label}
       hint={hint}
-      error={isErrorShown ? (describeError?.(meta.error) ?? meta.error) : undefined}
+      error={shownError && (describeError?.(shownError) ?? shownError)}
     >
       <TextBox
         aria-label={label}
         {...boxProps}
         ref={registerInput}
-        value={input.value}
-        isInvalid={isErrorShown}
-        onChangeText={input.onChange}
+        value={value}
+        isInvalid={shownError !== undefined}
+        onChangeText={text => form.change(name, text)}
         onBlur={handleBlur}
       />
     </FieldFrame>

@@ -48,10 +48,12 @@ export function CostsStep({ isPrefilled }: { isPrefilled: boolean }) {
         <CostField name="consumptionKmL" />
         <CostField name="dieselPrice" />
       </Columns>
+      <CostField name="otherPerKm" hint={t('full.otherPerKmHint')} />
       <TollField />
+      <CostField name="cargoValue" />
       <Columns>
-        <CostField name="cargoValue" />
         <CostField name="adValoremPct" />
+        <CostField name="marginPct" />
       </Columns>
       {isRefrigerated && (
         <Columns>
@@ -59,10 +61,6 @@ export function CostsStep({ isPrefilled }: { isPrefilled: boolean }) {
           <CostField name="refrigerationHours" />
         </Columns>
       )}
-      <Columns>
-        <CostField name="otherPerKm" hint={t('full.otherPerKmHint')} />
-        <CostField name="marginPct" />
-      </Columns>
       <DeadheadField />
     </StepCard>
   );

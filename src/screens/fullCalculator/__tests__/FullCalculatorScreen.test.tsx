@@ -98,6 +98,14 @@ test('an error states the limits', async () => {
   expect(screen.getByText('Enter a value from 0 to 10%')).toBeVisible();
 });
 
+test('choosing a refrigerated vehicle shows its hourly cost', async () => {
+  await openFull();
+
+  await choose('Vehicle', 'Baú frio');
+
+  expect(screen.getByLabelText('Refrigeration cost')).toHaveDisplayValue('52,00');
+});
+
 test('hidden refrigeration fields add no cost', async () => {
   const services = await openFull();
   await fillInput('Distance', '500');
@@ -143,6 +151,16 @@ describe('a linked route', () => {
     await press('Cancel');
 
     expect(screen.queryByLabelText('Distance')).toBeNull();
+  });
+
+  test('leaves its distance in the field when unlinked', async () => {
+    await openFull();
+    await linkRoute();
+    await press('Change the distance');
+
+    await press('Change');
+
+    expect(screen.getByLabelText('Distance')).toHaveDisplayValue('439');
   });
 
   test('is unlinked once the user confirms a change of distance', async () => {
