@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
 import { MAX_BACKUP_MEGABYTES } from '../../domain/backup';
 import { toIsoDate } from '../../domain/dates';
 import { useServices, useStores } from '../../hooks/appContext';
@@ -59,7 +59,7 @@ export function ExportCard() {
         {t('backup.export.message')}
       </AppText>
       {notice}
-      <ButtonRow>
+      <Columns minWidth={155}>
         <Button
           variant="tonal"
           icon="share-variant"
@@ -67,7 +67,7 @@ export function ExportCard() {
           {...getButtonProps('shareSheet')}
         />
         <Button icon="download" label={t('backup.export.save')} {...getButtonProps('file')} />
-      </ButtonRow>
+      </Columns>
     </Card>
   );
 }

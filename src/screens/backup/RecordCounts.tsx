@@ -25,10 +25,10 @@ export function RecordCounts() {
     <View style={styles.row}>
       {tiles.map(({ kind, count }) => (
         <View key={kind} accessible style={styles.tile}>
-          <AppText variant="headline">{formatDecimal(count)}</AppText>
           <AppText variant="caption" color="textMuted">
             {t(`backup.kinds.${kind}`)}
           </AppText>
+          <AppText variant="headline">{formatDecimal(count)}</AppText>
         </View>
       ))}
     </View>

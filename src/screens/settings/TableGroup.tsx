@@ -20,7 +20,7 @@ function listEditionsInUse(date: string) {
   return [...modalitiesByEdition].map(([{ version, validFrom }, modalities]) => ({
     version,
     validFrom,
-    modalities: modalities.join(', '),
+    modalities,
   }));
 }
 
@@ -34,6 +34,8 @@ export function TableGroup() {
   }
   const editions = listEditionsInUse(today);
   const supersededEdition = editions.find(({ version }) => version !== act);
+  const formatList = (modalities: Modality[]) =>
+    modalities.join(', ').replace(/, (?=\w$)/, ` ${t('settings.table.and')} `);
   const actStatus = isRevisionOverdue(today) ? 'overdue' : 'inForce';
 
   return (
@@ -42,7 +44,10 @@ export function TableGroup() {
         title={t('settings.sections.table')}
         note={
           supersededEdition &&
-          t('settings.table.supersededNote', { act, modalities: supersededEdition.modalities })
+          t('settings.table.supersededNote', {
+            act,
+            modalities: formatList(supersededEdition.modalities),
+          })
         }
       >
         {editions.map(({ version, validFrom, modalities }) => {
@@ -52,7 +57,10 @@ export function TableGroup() {
               key={version}
               icon="scale-balance"
               title={version}
-              description={t('settings.table.scope', { modalities, validFrom })}
+              description={t('settings.table.scope', {
+                modalities: formatList(modalities),
+                validFrom,
+              })}
             >
               <Badge
                 label={t(`settings.table.${status}`)}

@@ -52,7 +52,7 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>) {
         renderRecord={renderVehicle}
         emptyState={
           <EmptyState
-            icon="truck-plus-outline"
+            icon="truck-outline"
             title={t('vehicles.emptyTitle')}
             message={t('vehicles.emptyMessage')}
           />

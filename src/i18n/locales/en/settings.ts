@@ -37,6 +37,7 @@ export const settingsTexts: typeof source = {
     language: { title: 'Language', device: 'Same as the phone' },
     table: {
       scope: 'Tables {{modalities}} · since {{validFrom, date}}',
+      and: 'and',
       inForce: 'In force',
       overdue: 'May be outdated',
       superseded: 'Earlier act',
@@ -151,7 +152,7 @@ export const settingsTexts: typeof source = {
     privacy: {
       title: 'What leaves the phone',
       sentTitle: 'Only address searches and route points',
-      sent: 'They go to our server when you plan a route.',
+      sent: 'They go to our server when you plan a route. On Android, the map component is Google’s and may send Google technical data of its own.',
       keptTitle: 'The rest stays with you',
       kept: 'Calculations, costs, vehicles and clients leave only when you share a PDF, a text or a backup.',
       accountTitle: 'No account and no GPS',
@@ -172,13 +173,13 @@ export const settingsTexts: typeof source = {
       places: {
         title: 'Addresses',
         sources:
-          'IBGE, Localidades and CNEFE 2022; ANTAQ; CEP Aberto; kelvins/municipios-brasileiros (MIT). The whole is under the ODbL.',
+          'IBGE, Localidades and CNEFE 2022; ANTAQ; CEP Aberto; kelvins/municipios-brasileiros (MIT). The whole is under the ODbL. Also GeoNames (CC BY).',
       },
       tolls: { title: 'Toll plazas', sources: '© OpenStreetMap contributors (ODbL).' },
       map: {
         title: 'Map',
         sources:
-          'Natural Earth (public domain); IBGE and DNIT (open data); Infra S.A. (public data).',
+          'Natural Earth (public domain); IBGE and DNIT (open data); Infra S.A. (public data); kelvins/municipios-brasileiros (MIT).',
       },
     },
   },

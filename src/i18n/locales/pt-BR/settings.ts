@@ -35,6 +35,7 @@ export const settingsTexts = {
     language: { title: 'Idioma', device: 'Igual ao celular' },
     table: {
       scope: 'Tabelas {{modalities}} · desde {{validFrom, date}}',
+      and: 'e',
       inForce: 'Em vigor',
       overdue: 'Pode estar desatualizada',
       superseded: 'Ato anterior',
@@ -59,7 +60,7 @@ export const settingsTexts = {
     saved: 'Veículo salvo',
     blocked: {
       title: 'O veículo padrão não pode ser excluído',
-      message: '“{{name}}” é o seu veículo padrão. Para excluí-lo, escolha outro padrão ou nenhum.',
+      message: '“{{name}}” é o seu veículo padrão. Antes, escolha outro padrão ou nenhum.',
       confirm: 'Trocar o padrão',
     },
     form: {
@@ -148,7 +149,7 @@ export const settingsTexts = {
     privacy: {
       title: 'O que sai do celular',
       sentTitle: 'Só buscas de endereço e pontos da rota',
-      sent: 'Vão para o nosso servidor quando você planeja uma rota.',
+      sent: 'Vão para o nosso servidor quando você planeja uma rota. No Android, o componente do mapa é do Google e pode enviar dados técnicos a ele.',
       keptTitle: 'O resto fica com você',
       kept: 'Cálculos, custos, veículos e clientes só saem quando você envia um PDF, um texto ou uma cópia.',
       accountTitle: 'Sem conta e sem GPS',
@@ -164,18 +165,18 @@ export const settingsTexts = {
       roads: {
         title: 'Rodovias',
         sources:
-          'DNIT, SNV, e IBGE, BC250 (dados abertos); Infra S.A. (dados públicos); ARTESP (CC BY); © colaboradores do OpenStreetMap (ODbL).',
+          'DNIT, SNV, e IBGE, BC250 (dados abertos); Infra S.A. (dados públicos); ARTESP (CC BY); ©\u00a0colaboradores do OpenStreetMap (ODbL).',
       },
       places: {
         title: 'Endereços',
         sources:
-          'IBGE, Localidades e CNEFE 2022; ANTAQ; CEP Aberto; kelvins/municipios-brasileiros (MIT). O conjunto está sob a ODbL.',
+          'IBGE, Localidades e CNEFE 2022; ANTAQ; CEP Aberto; kelvins/municipios-brasileiros (MIT). O conjunto está sob a ODbL. Também GeoNames (CC BY).',
       },
-      tolls: { title: 'Pedágios', sources: '© colaboradores do OpenStreetMap (ODbL).' },
+      tolls: { title: 'Pedágios', sources: '©\u00a0colaboradores do OpenStreetMap (ODbL).' },
       map: {
         title: 'Mapa',
         sources:
-          'Natural Earth (domínio público); IBGE e DNIT (dados abertos); Infra S.A. (dados públicos).',
+          'Natural Earth (domínio público); IBGE e DNIT (dados abertos); Infra S.A. (dados públicos); kelvins/municipios-brasileiros (MIT).',
       },
     },
   },

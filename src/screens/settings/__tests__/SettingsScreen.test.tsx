@@ -109,14 +109,14 @@ describe('ANTT table', () => {
     await openSettings();
 
     expect(screen.getByText('In force')).toBeVisible();
-    expect(screen.getByText('Tables A, B · since 6 Jan 2027')).toBeVisible();
-    expect(screen.getByText('Tables C, D · since 30 Sep 2026')).toBeVisible();
+    expect(screen.getByText('Tables A and B · since 6 Jan 2027')).toBeVisible();
+    expect(screen.getByText('Tables C and D · since 30 Sep 2026')).toBeVisible();
   });
 
   test('shows one edition when it has every modality', async () => {
     await openSettingsOn(new Date(2026, 9, 15));
 
-    expect(screen.getByText('Tables A, B, C, D · since 30 Sep 2026')).toBeVisible();
+    expect(screen.getByText('Tables A, B, C and D · since 30 Sep 2026')).toBeVisible();
   });
 
   test('is marked once a revision is overdue', async () => {
