@@ -118,6 +118,7 @@ test('asks for the distance of a route from a town to itself', async ({ app }) =
 
 test('dragging a point reorders the route and discards its result', async ({ app }) => {
   await openSavedRoute(app);
+  await expect(getMap(app)).toHaveAttribute('data-has-route', 'true');
 
   await dragUp(app, 'Move Stop 1', 60);
 

@@ -20,16 +20,20 @@ export function hasLargeAccessShare(route: Pick<RouteResponse, 'distanceKm' | 'a
   return route.accessDistanceKm / route.distanceKm > MAX_UNREPORTED_ACCESS_SHARE;
 }
 
-/** Returns the town and state of each end: "Santos, SP" for "Porto de Santos, Santos, SP". */
-export function listEndTowns(points: readonly RoutePoint[]): string[] {
-  const ends = [...points.slice(0, 1), ...points.slice(-1)];
-  return ends.map(({ label }) => label.split(', ').slice(-2).join(', '));
+/** Reduces "street, neighbourhood, town, state" to "town, state", and keeps shorter labels. */
+function shortenLabel(label: string): string {
+  const parts = label.split(', ');
+  return parts.length > 3 ? parts.slice(-2).join(', ') : label;
 }
 
-/** Returns a name such as "São Paulo → Rio de Janeiro". */
+export function listEndLabels(points: readonly RoutePoint[]): string[] {
+  return [...points.slice(0, 1), ...points.slice(-1)].map(point => shortenLabel(point.label));
+}
+
+/** Returns a name such as "Sorriso → Miritituba". */
 export function suggestRouteName(points: readonly RoutePoint[]): string {
-  const townNames = listEndTowns(points).map(town => town.replace(/, [A-Z]{2}$/, ''));
-  return townNames.join(' → ').slice(0, MAX_ROUTE_NAME_LENGTH);
+  const placeNames = listEndLabels(points).map(label => label.split(', ')[0]);
+  return placeNames.join(' → ').slice(0, MAX_ROUTE_NAME_LENGTH);
 }
 
 export function addRecentPlace(recentPlaces: readonly Place[], place: Place): Place[] {

@@ -25,10 +25,16 @@ test.each([
   expect(hasLargeAccessShare({ distanceKm: 100, accessDistanceKm })).toBe(expected);
 });
 
-test('names a route after the towns at its ends', () => {
-  const labels = ['Sorriso, MT', 'Cuiabá, MT', 'Porto de Santos, Santos, SP'];
+test('names a route after the places at its ends', () => {
+  const labels = ['Sorriso, MT', 'Cuiabá, MT', 'Miritituba, Itaituba, PA'];
 
-  expect(suggestRouteName(labels.map(buildPlace))).toBe('Sorriso → Santos');
+  expect(suggestRouteName(labels.map(buildPlace))).toBe('Sorriso → Miritituba');
+});
+
+test('names a street address after its town', () => {
+  const labels = ['Avenida Paulista, Bela Vista, São Paulo, SP', 'Santos, SP'];
+
+  expect(suggestRouteName(labels.map(buildPlace))).toBe('São Paulo → Santos');
 });
 
 test('a suggested name is never too long to save', () => {

@@ -11,8 +11,8 @@ import { useServices } from '../../hooks/appContext';
 import type { RouteMapProps } from '../../services/types';
 import { createStylesHook, useAppTheme } from '../../theme/theme';
 
-/** How far the rounded content below covers the map. */
-export const MAP_OVERLAP = 16;
+/** How far the rounded content below covers the map, short of hiding a pin's town name. */
+export const MAP_OVERLAP = 10;
 const MAP_ASPECT_RATIO = 1.45;
 const MAX_MAP_HEIGHT = 300;
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
@@ -68,7 +68,8 @@ interface PointListProps {
   onSearch(point: DraftPoint): void;
 }
 
-export function PointList({ points, scrollRef, onChange, onSearch }: PointListProps) {
+/** Memoized, because the grid renders every row again whenever it renders. */
+export const PointList = memo(({ points, scrollRef, onChange, onSearch }: PointListProps) => {
   const { t } = useTranslation();
   const cardStyles = useCardStyles();
   const { haptics } = useServices();
@@ -126,6 +127,6 @@ export function PointList({ points, scrollRef, onChange, onSearch }: PointListPr
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ card: { overflow: 'hidden' } });

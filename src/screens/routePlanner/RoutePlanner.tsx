@@ -14,7 +14,7 @@ import { useServices, useStores } from '../../hooks/appContext';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createIdentity } from '../../stores/createIdentity';
-import { createStylesHook, PAGE_PADDING } from '../../theme/theme';
+import { CARD_RADIUS, createStylesHook, PAGE_PADDING } from '../../theme/theme';
 import { AddPointButtons } from './AddPointButtons';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
 import { PlannerFooter } from './PlannerFooter';
@@ -157,8 +157,8 @@ export function RoutePlanner({ savedRoute, onSaved, onDeleted }: RoutePlannerPro
 const useStyles = createStylesHook(colors => ({
   content: {
     marginTop: -MAP_OVERLAP,
-    borderTopLeftRadius: MAP_OVERLAP,
-    borderTopRightRadius: MAP_OVERLAP,
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
     backgroundColor: colors.background,
     padding: PAGE_PADDING,
     gap: 12,

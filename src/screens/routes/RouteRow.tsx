@@ -8,7 +8,7 @@ import { layoutStyles } from '../../components/layoutStyles';
 import { Touchable } from '../../components/Touchable';
 import { formatDistance } from '../../domain/numberRules';
 import type { RouteSummary } from '../../domain/route';
-import { listEndTowns } from '../../domain/routeRules';
+import { listEndLabels } from '../../domain/routeRules';
 import { countWaypoints } from '../../domain/routingApi';
 import { formatDuration } from '../../i18n/formatDuration';
 
@@ -38,7 +38,7 @@ export function RouteRow({ route, onPress }: { route: RouteSummary; onPress(): v
           {name}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {listEndTowns(points).join(' → ')}
+          {listEndLabels(points).join(' → ')}
         </AppText>
         <View style={styles.figures}>
           <AppText variant="strong">{formatDistance(distanceKm)}</AppText>
