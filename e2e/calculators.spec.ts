@@ -91,14 +91,10 @@ test('acceptance 11: a new default diesel price fills only new calculations', as
   await expect(app.getText(/^FuelR\$\s3\.937,60$/)).toBeVisible();
 });
 
-test('acceptance 12: a deleted calculation is gone after a restart', async ({ app, page }) => {
+test('acceptance 12: a deleted calculation is gone after a restart', async ({ app }) => {
   await app.seed({ calculations: [buildFullCalculation(), buildQuickCalculation()] });
   await app.openTab('Calculations');
-  const row = await app.getButton(/^Sorriso/).boundingBox();
-  await page.mouse.move(row.x + 300, row.y + 30);
-  await page.mouse.down();
-  await page.mouse.move(row.x + 120, row.y + 30, { steps: 12 });
-  await page.mouse.up();
+  await app.swipeLeft(/^Sorriso/);
 
   await app.press('Delete Sorriso → Miritituba');
   await app.press('Delete');

@@ -38,18 +38,6 @@ async function dragUp(app: AppDriver, handleName: string, distance: number) {
   await app.page.mouse.up();
 }
 
-/** Swipes with a finger: a mouse would also click the row that it is released on. */
-async function swipeLeft(app: AppDriver, rowName: RegExp) {
-  const { x, y } = await getCenter(app.getButton(rowName));
-  const session = await app.page.context().newCDPSession(app.page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-  for (let distance = 15; distance <= 150; distance += 15) {
-    const touchPoints = [{ x: x - distance, y }];
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
 const getMap = (app: AppDriver) => app.page.getByTestId('route-map');
 
 test('acceptance 4: a route with a stop is drawn, measured and saved to the list', async ({
@@ -160,7 +148,7 @@ test('a route deleted with a swipe is gone after a restart', async ({ app }) => 
   await app.seed({ routes: [buildRoute()] });
   await app.openTab('Routes');
 
-  await swipeLeft(app, /^São Paulo → Rio de Janeiro/);
+  await app.swipeLeft(/^São Paulo → Rio de Janeiro/);
   await app.press('Delete São Paulo → Rio de Janeiro');
   await app.press('Delete');
   await expect(app.getText('Route deleted')).toBeVisible();

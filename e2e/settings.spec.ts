@@ -60,9 +60,7 @@ test('a swiped default vehicle is deleted only after the default changes', async
   await app.openTab('Settings');
   await app.press(/^Vehicles/);
 
-  const row = app.getButton(/^Bitrem graneleiro/);
-  const swipe = { sourcePosition: { x: 300, y: 30 }, targetPosition: { x: 120, y: 30 }, steps: 12 };
-  await row.dragTo(row, swipe);
+  await app.swipeLeft(/^Bitrem graneleiro/);
   await app.press('Delete Bitrem graneleiro');
   await expect(app.getText('The default vehicle cannot be deleted')).toBeVisible();
   await app.press('Change default');

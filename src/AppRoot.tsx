@@ -14,12 +14,15 @@ import { StartupGate } from './screens/startup/StartupGate';
 import type { Services } from './services/types';
 import { createStores } from './stores/createStores';
 import { createFeedbackStore } from './stores/feedback';
+import { startOpeningStores } from './stores/startup';
 import { DARK_THEME, LIGHT_THEME } from './theme/theme';
 
 function createDependencies(services: Services) {
+  const stores = createStores(services);
   return {
     services,
-    stores: createStores(services),
+    stores,
+    startupStore: startOpeningStores(stores, services.storage),
     feedbackStore: createFeedbackStore(),
     i18n: createI18n(resolveLanguage(services.locale.getLanguageTags())),
     // The screens decide what offline means, and the user decides when to retry.
@@ -46,7 +49,7 @@ export function AppRoot({ services }: { services: Services }) {
                 <PaperProvider theme={theme}>
                   <StatusBar barStyle="light-content" />
                   <FeedbackHost>
-                    <StartupGate>
+                    <StartupGate store={dependencies.startupStore}>
                       <AppNavigator />
                     </StartupGate>
                   </FeedbackHost>

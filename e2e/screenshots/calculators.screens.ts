@@ -160,6 +160,8 @@ test('calculations', async ({ app, t, capture }) => {
   await app.seed(SAMPLE_DATA);
   await app.openTab(t('tabs.CalculationsTab'));
   await capture('calculations-filled');
+  await app.swipeLeft(/^Sorriso/);
+  await capture('calculations-swiped');
   await app.fill(t('calculations.search'), 'xyz');
   await capture('calculations-no-match');
 });

@@ -24,6 +24,14 @@ export function createAppDriver(page: Page) {
     fill: (name: string, text: string) => getInput(name).fill(text),
     choose: (name: string | RegExp) => page.getByRole('radio', { name }).first().click(),
     openTab: (name: string) => page.getByRole('tab', { name }).click(),
+    swipeLeft: (rowName: RegExp) =>
+      getButton(rowName).dragTo(getButton(rowName), {
+        sourcePosition: { x: 250, y: 30 },
+        targetPosition: { x: 70, y: 30 },
+        steps: 12,
+        // The row stops taking pointer events once it moves.
+        force: true,
+      }),
     setControls: (controls: Partial<Controls>) =>
       page.evaluate(values => window.preview.setControls(values), controls),
     getShared: () => page.evaluate(() => window.preview.getShared()),

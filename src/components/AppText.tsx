@@ -1,16 +1,19 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { useColors } from '../theme/theme';
+import { createStylesHook } from '../theme/theme';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
 }
 
-export function AppText({ variant = 'body', color = 'text', style, ...props }: AppTextProps) {
-  const colorStyle = { color: useColors()[color] };
-  return <Text {...props} style={[styles.text, variants[variant], colorStyle, style]} />;
-}
+export const AppText = memo(
+  ({ variant = 'body', color = 'text', style, ...props }: AppTextProps) => {
+    const colorStyle = useColorStyles()[color];
+    return <Text {...props} style={[styles.text, variants[variant], colorStyle, style]} />;
+  },
+);
 
 const variants = StyleSheet.create({
   display: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
@@ -24,6 +27,10 @@ const variants = StyleSheet.create({
   caption: { fontSize: 13, lineHeight: 18 },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
 });
+
+const useColorStyles = createStylesHook(colors =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'] },

@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from './useFeedback';
 
@@ -27,7 +28,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
 
-  usePreventRemove(hasUnsavedChanges, async ({ data: { action } }) => {
+  // Arming the guard re-renders the navigators, which must not delay the first keystroke's frame.
+  usePreventRemove(useDeferredValue(hasUnsavedChanges), async ({ data: { action } }) => {
     if (!BACK_ACTION_TYPES.includes(action.type) || (await confirmDiscard())) {
       navigation.dispatch(action);
     }

@@ -157,7 +157,8 @@ export function createCollection<Summary extends RecordIdentity>(
 
     /** Starts over from the storage's key list. Reads no value. */
     reset(allKeys: string[]): void {
-      const pendingKeys = allKeys.filter(key => key.startsWith(`${kind}:`));
+      const keyPrefix = `${kind}:`;
+      const pendingKeys = allKeys.filter(key => key.startsWith(keyPrefix));
       pendingKeys.sort().reverse();
       entryById.clear();
       store.setState({ ...store.getInitialState(), pendingKeys });

@@ -49,6 +49,7 @@ export function NumberField({ rule, ...props }: NumberFieldProps) {
     <TextField
       {...props}
       isValidatedLive
+      selectTextOnFocus={props.autoFocus}
       inputMode="decimal"
       autoComplete="off"
       maxLength={MAX_TEXT_LENGTH}

@@ -1,4 +1,11 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MIN_TARGET_SIZE, useColors } from '../../theme/theme';
 import { useFieldStyles } from './FieldFrame';
@@ -7,15 +14,20 @@ export interface Focusable {
   focus(): void;
 }
 
+export type InputProps = TextInputProps & { ref: Ref<TextInput> };
+
 export interface TextBoxProps extends TextInputProps {
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Renders the input, for a caller whose input subscribes to its own value. */
+  Input?: ComponentType<InputProps>;
   ref?: Ref<Focusable>;
 }
 
 /** A bordered text input. A tap anywhere in the box, its unit included, focuses it. */
-export function TextBox({ isInvalid, leading, trailing, ref, ...inputProps }: TextBoxProps) {
+export function TextBox(props: TextBoxProps) {
+  const { isInvalid, leading, trailing, Input = TextInput, ref, ...inputProps } = props;
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const inputRef = useRef<TextInput>(null);
@@ -36,7 +48,7 @@ export function TextBox({ isInvalid, leading, trailing, ref, ...inputProps }: Te
       ]}
     >
       {leading}
-      <TextInput
+      <Input
         {...inputProps}
         ref={inputRef}
         placeholderTextColor={colors.textMuted}

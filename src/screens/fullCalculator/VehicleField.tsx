@@ -6,8 +6,10 @@ import { SelectField } from '../../components/form/SelectField';
 import { type PickerOption, PickerSheet } from '../../components/PickerSheet';
 import { TripAxlesField } from '../../components/trip/TripFields';
 import { useTripValue } from '../../components/trip/tripValues';
+import { getVehicleIcon } from '../../components/vehicleIcon';
 import type { Vehicle } from '../../domain/vehicle';
 import { useVehicles } from '../../hooks/useRecords';
+import { describeVehicle } from '../../i18n/describeVehicle';
 import { getVehicleValues } from './fullValues';
 import { useValuesChange } from './useValuesChange';
 
@@ -43,11 +45,9 @@ export function VehicleField() {
   const options: PickerOption<string | null>[] = [
     ...vehicles.map(option => ({
       value: option.id,
-      icon: 'truck' as const,
+      icon: getVehicleIcon(option),
       label: option.name,
-      description: [t('axles.count', { axles: option.axles }), option.plate]
-        .filter(Boolean)
-        .join(' · '),
+      description: describeVehicle(option, t),
     })),
     { value: null, icon: 'tire', label: t('full.noVehicle') },
   ];
@@ -61,7 +61,7 @@ export function VehicleField() {
     <>
       <SelectField
         label={t('full.vehicle')}
-        icon={vehicle ? 'truck' : 'tire'}
+        icon={vehicle ? getVehicleIcon(vehicle) : 'tire'}
         value={vehicle?.name ?? t('full.noVehicle')}
         detail={vehicle ? t('axles.count', { axles: vehicle.axles }) : undefined}
         hint={

@@ -1,15 +1,15 @@
-import { type ReactNode, useCallback, useEffect, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonList } from '../../components/SkeletonList';
 import { useServices, useStores } from '../../hooks/appContext';
-import { useLoadStatus } from '../../hooks/useLoadStatus';
 import { useSingleton } from '../../hooks/useRecords';
 import { resolveLanguage } from '../../i18n/createI18n';
-import { openStores } from '../../stores/createStores';
+import type { StartupStore } from '../../stores/startup';
 import { createStylesHook } from '../../theme/theme';
 
 function StartupPage({ children }: { children: ReactNode }) {
@@ -52,12 +52,9 @@ function useLanguagePreference(): void {
 }
 
 /** Shows `children` once the stores are open. A failed read is never taken for an empty install. */
-export function StartupGate({ children }: { children: ReactNode }) {
-  const { storage, splash } = useServices();
-  const stores = useStores();
-  const { status, retry } = useLoadStatus(
-    useCallback(() => openStores(stores, storage), [stores, storage]),
-  );
+export function StartupGate({ store, children }: { store: StartupStore; children: ReactNode }) {
+  const { splash } = useServices();
+  const { status, retry } = useStore(store);
   useLanguagePreference();
 
   useEffect(() => {
