@@ -4,8 +4,11 @@ import { AppRoot } from '../src/AppRoot';
 import { ControlPanel } from './preview/ControlPanel';
 import { exposePreviewApi } from './preview/previewApi';
 import './preview/preview.css';
+import { suppressClickAfterDrag } from './preview/suppressClickAfterDrag';
 import { previewServices } from './services/previewServices';
 
+const phone = document.getElementById('phone')!;
 exposePreviewApi();
-createRoot(document.getElementById('phone')!).render(<AppRoot services={previewServices} />);
+suppressClickAfterDrag(phone);
+createRoot(phone).render(<AppRoot services={previewServices} />);
 createRoot(document.getElementById('panel')!).render(<ControlPanel />);

@@ -29,8 +29,6 @@ export function createAppDriver(page: Page) {
         sourcePosition: { x: 250, y: 30 },
         targetPosition: { x: 70, y: 30 },
         steps: 12,
-        // The row stops taking pointer events once it moves.
-        force: true,
       }),
     setControls: (controls: Partial<Controls>) =>
       page.evaluate(values => window.preview.setControls(values), controls),

@@ -2,7 +2,7 @@ import { format, isValid, parse } from 'date-fns';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { ImportError } from './importError';
 
-export interface ActTitle {
+interface ActTitle {
   /** Such as "Resolução ANTT nº 6.097/2026". */
   name: string;
   /** YYYY-MM-DD. */

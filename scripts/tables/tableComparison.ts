@@ -10,7 +10,7 @@ const COEFFICIENTS = [
 ] as const;
 
 /** Lines of text, for one table. */
-export interface TableComparison {
+interface TableComparison {
   summary: string[];
   outliers: string[];
   /** Cells that are blank in only one of the two editions. */

@@ -25,7 +25,7 @@ export function formatColor(color: Color): string {
   return `rgba(${color.join(', ')})`;
 }
 
-export interface AreaStyle {
+interface AreaStyle {
   layer: keyof MapLayers;
   minZoom: number;
   maxZoom: number;

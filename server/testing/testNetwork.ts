@@ -23,7 +23,7 @@ export const TOWNS = {
   fernandoDeNoronha: { lat: -3.8396, lon: -32.4107 },
 };
 
-export type Workspace = Awaited<ReturnType<typeof createWorkspace>>;
+type Workspace = Awaited<ReturnType<typeof createWorkspace>>;
 
 /**
  * Copies the test network into a temporary directory. `fileOverrides` maps source file names to

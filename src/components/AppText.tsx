@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { createStylesHook } from '../theme/theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
 }

@@ -1,6 +1,5 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { CARD_RADIUS, createStylesHook } from '../theme/theme';
 import { AppText } from './AppText';
@@ -21,11 +20,9 @@ export function DeletableRow({ id, deleteLabel, onDelete, children }: DeletableR
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
 
   useEffect(() => {
     swipeableRef.current?.reset();
-    setIsSwiped(false);
   }, [id]);
 
   function requestDeletion() {
@@ -37,8 +34,6 @@ export function DeletableRow({ id, deleteLabel, onDelete, children }: DeletableR
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
         <Touchable
           aria-label={deleteLabel}
@@ -53,8 +48,7 @@ export function DeletableRow({ id, deleteLabel, onDelete, children }: DeletableR
         </Touchable>
       )}
     >
-      {/* Releasing a swipe must not count as a tap on the row. */}
-      <View style={isSwiped && styles.swipedRow}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
@@ -66,6 +60,5 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.dangerTint,
   },
-  swipedRow: { pointerEvents: 'none' },
   actionContent: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -65,7 +65,7 @@ export type BackupRefusal =
   | { cause: 'tooLarge' | 'empty' | 'foreign' | 'truncated' | 'newerVersion' }
   | { cause: 'invalidRecord'; path: string };
 
-export type ParsedBackup =
+type ParsedBackup =
   { status: 'valid'; backup: Backup } | { status: 'refused'; refusal: BackupRefusal };
 
 function escapeCharacter(character: string): string {

@@ -2,7 +2,7 @@ import type { FullCalculation } from './calculation';
 
 export type CostCategory = 'fuel' | 'other' | 'tolls' | 'insurance' | 'refrigeration' | 'deadhead';
 
-export interface CostLine {
+interface CostLine {
   category: CostCategory;
   amount: string;
 }

@@ -3,7 +3,7 @@ import { type Decimal, type DecimalSource, toDecimal } from './decimal';
 import { findEdition } from './editions';
 import type { AxleCount, CargoType, FreightRow, Modality } from './freightTable';
 
-export interface FloorInputs {
+interface FloorInputs {
   /** YYYY-MM-DD. */
   freightDate: string;
   modality: Modality;
@@ -24,11 +24,11 @@ interface FoundRow {
   coefficients: FloorCoefficients;
 }
 
-export type RowLookupFailure =
+type RowLookupFailure =
   | { status: 'missingRow'; tableVersion: string; substituteAxles: AxleCount | null }
   | { status: 'noEdition' };
 
-export type FloorResult = (FoundRow & { floorValue: Decimal }) | RowLookupFailure;
+type FloorResult = (FoundRow & { floorValue: Decimal }) | RowLookupFailure;
 
 /** A blank cell takes the next lower axle count, or else the next higher (art. 5 §5). */
 function findSubstituteAxles(rows: FreightRow[], axles: AxleCount): AxleCount | null {

@@ -32,7 +32,7 @@ export const NUMBER_RULES = {
 
 export type NumberError = 'required' | 'negative' | 'notANumber' | 'outOfRange' | 'tooManyPlaces';
 
-export type NumberReading = { value: Decimal; error: null } | { value: null; error: NumberError };
+type NumberReading = { value: Decimal; error: null } | { value: null; error: NumberError };
 
 export function readNumber(text: string, rule: NumberRule): NumberReading {
   const isEmpty = text.trim() === '';

@@ -6,7 +6,7 @@ import { calculateFreight } from './pricing';
 
 type PricedField = 'tableVersion' | 'coefficients' | 'result';
 type UnpricedFullCalculation = Omit<FullCalculation, PricedField>;
-export type UnpricedCalculation = Omit<QuickCalculation, PricedField> | UnpricedFullCalculation;
+type UnpricedCalculation = Omit<QuickCalculation, PricedField> | UnpricedFullCalculation;
 
 function calculateFullResult(
   calculation: UnpricedFullCalculation,

@@ -1,6 +1,6 @@
 import { type Decimal, type DecimalSource, toDecimal, toPositiveDecimal } from './decimal';
 
-export interface CostInputs {
+interface CostInputs {
   consumptionKmL: DecimalSource;
   dieselPrice: DecimalSource;
   tolls: DecimalSource;

@@ -7,7 +7,7 @@ import { recordFields, type RecordIdentity } from './record';
 
 export const MAX_PARTY_NAME_LENGTH = 80;
 export const MAX_NOTES_LENGTH = 600;
-export const DEFAULT_VALIDITY_DAYS = 7;
+const DEFAULT_VALIDITY_DAYS = 7;
 
 /** The details of a client quote, stored with its calculation. */
 export const quoteSchema = z.object({

@@ -11,9 +11,9 @@ import {
 export const MAX_VIA_COUNTS = { stop: MAX_STOP_COUNT, detour: MAX_DETOUR_COUNT };
 
 /** The kinds of point between the origin and the destination. */
-export type ViaKind = keyof typeof MAX_VIA_COUNTS;
+type ViaKind = keyof typeof MAX_VIA_COUNTS;
 
-export interface PointInput {
+interface PointInput {
   text: string;
   /** Null until a suggestion is picked: typed text has no coordinates. */
   place: Place | null;

@@ -3,7 +3,7 @@ import type { Services } from '../services/types';
 import type { Stores } from '../stores/createStores';
 import type { FeedbackStore } from '../stores/feedback';
 
-export interface AppDependencies {
+interface AppDependencies {
   services: Services;
   stores: Stores;
   feedbackStore: FeedbackStore;

@@ -7,7 +7,7 @@ import { formatDistance, formatQuantity } from '../domain/numberRules';
 import { type Offer, OFFER_AMOUNT_RULES } from '../domain/offer';
 import type { OfferVerdict } from '../domain/offerVerdict';
 
-export interface FloorWorking {
+interface FloorWorking {
   coefficients: FloorCoefficients;
   distanceKm: DecimalSource;
   emptyReturn: boolean;

@@ -25,7 +25,7 @@ import {
 } from './parts';
 import { getTollsLabel, renderCargoSection, renderRouteSection } from './tripSections';
 
-export interface QuoteInputs {
+interface QuoteInputs {
   calculation: Calculation;
   quote: Quote;
   issuer: IssuerDetails;

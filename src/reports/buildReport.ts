@@ -32,7 +32,7 @@ const VERDICT_TONES: Record<OfferVerdict['status'], NoticeTone> = {
   profit: 'success',
 };
 
-export interface ReportInputs {
+interface ReportInputs {
   calculation: Calculation;
   /** A data URI, or null to leave the map out. */
   mapImage: string | null;

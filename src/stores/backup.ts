@@ -11,7 +11,7 @@ import type { RecordIdentity, WithPolyline } from '../domain/record';
 import { BATCH_SIZE, type Collection } from './collection';
 import type { Stores } from './createStores';
 
-export type BackupExport =
+type BackupExport =
   /** `omittedCount` counts the unreadable records and polylines, which `text` lacks. */
   { status: 'exported'; text: string; omittedCount: number } | { status: 'tooLarge' };
 

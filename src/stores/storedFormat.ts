@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { RecordIdentity } from '../domain/record';
 import { polylineSchema } from '../domain/routingApi';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 const storedPolylineSchema = z.object({ polyline: polylineSchema.nullable() });
 

@@ -8,7 +8,7 @@ export const CONTROL_RADIUS = 12;
 export const MIN_TARGET_SIZE = 48;
 export const TAB_BAR_HEIGHT = 58;
 
-export type AppTheme = MD3Theme & { tokens: ColorTokens };
+type AppTheme = MD3Theme & { tokens: ColorTokens };
 
 /** Maps the tokens onto Paper's roles, so that none of Paper's default purple shows. */
 function createTheme(base: MD3Theme, tokens: ColorTokens): AppTheme {

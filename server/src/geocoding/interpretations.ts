@@ -22,7 +22,7 @@ export interface StateSplit {
   state?: StateCode;
 }
 
-export interface MunicipalitySplit {
+interface MunicipalitySplit {
   terms: Term[];
   municipalities: IndexedPlace[];
   /** Whether the query has the municipality's whole name. */

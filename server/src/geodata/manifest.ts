@@ -16,7 +16,7 @@ const manifestSchema = z.object({
   checksums: z.record(z.string(), z.string()),
 });
 
-export type Manifest = z.infer<typeof manifestSchema>;
+type Manifest = z.infer<typeof manifestSchema>;
 
 async function hashFile(filePath: string): Promise<string> {
   const hash = createHash('sha256');

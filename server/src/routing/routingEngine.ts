@@ -26,7 +26,7 @@ export interface SnappedWaypoint {
 }
 
 /** A route on the road network, without the gaps between the waypoints and the roads. */
-export interface RoadRoute {
+interface RoadRoute {
   distanceMeters: number;
   durationSeconds: number;
   /** Unsimplified, precision 5. */

@@ -1,4 +1,4 @@
-export const MAX_SNAP_DISTANCE_METERS = 20_000;
+const MAX_SNAP_DISTANCE_METERS = 20_000;
 
 /** Per worker thread. The national highway tiles fit whole; street-level tiles are evicted. */
 const TILE_CACHE_BYTES = 128 * 1024 * 1024;
