@@ -23,8 +23,6 @@ export const TOWNS = {
   fernandoDeNoronha: { lat: -3.8396, lon: -32.4107 },
 };
 
-type Workspace = Awaited<ReturnType<typeof createWorkspace>>;
-
 /**
  * Copies the test network into a temporary directory. `fileOverrides` maps source file names to
  * new contents, or to null for a file to leave out.

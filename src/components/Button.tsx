@@ -15,6 +15,9 @@ const VARIANT_COLORS = {
 
 const DISABLED_COLORS = { text: 'textMuted', fill: 'subtle' } as const;
 
+/** Past this, a footer's stacked buttons and the keyboard would leave no room for the form. */
+const MAX_FONT_SCALE = 1.4;
+
 export interface ButtonAction {
   label: string;
   onPress(): void;
@@ -50,7 +53,12 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && <Icon name={icon} color={text} size={20} />
       )}
-      <AppText variant="strong" color={text} style={styles.label}>
+      <AppText
+        variant="strong"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        color={text}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -20,9 +20,14 @@ export function DeletableRow({ id, deleteLabel, onDelete, children }: DeletableR
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isOpenRef = useRef(false);
 
   useEffect(() => {
-    swipeableRef.current?.reset();
+    if (isOpenRef.current) {
+      // reset() skips the animation; only close() releases the gesture that swallows taps.
+      swipeableRef.current?.reset();
+      swipeableRef.current?.close();
+    }
   }, [id]);
 
   function requestDeletion() {
@@ -34,10 +39,14 @@ export function DeletableRow({ id, deleteLabel, onDelete, children }: DeletableR
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableWillOpen={() => (isOpenRef.current = true)}
+      onSwipeableClose={() => (isOpenRef.current = false)}
       renderRightActions={() => (
         <Touchable
           aria-label={deleteLabel}
           onPress={requestDeletion}
+          // Without it VoiceOver sends a real tap, which lands on the row that covers this button.
+          onAccessibilityTap={requestDeletion}
           style={styles.action}
           contentStyle={styles.actionContent}
         >

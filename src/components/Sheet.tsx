@@ -63,7 +63,7 @@ export function SheetFrame({ title, onDismiss, footer, isFullHeight, children }:
       onDismiss={onDismiss}
       overlayAccessibilityLabel={t('actions.dismiss')}
       style={styles.modal}
-      contentContainerStyle={layoutStyles.fill}
+      contentContainerStyle={layoutStyles.fullHeight}
     >
       <KeyboardAvoidingView
         behavior="padding"

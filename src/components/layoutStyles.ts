@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 /** Flexbox arrangements that many parts use. */
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
+  /** On iOS, Paper's Modal stretches its content for `height` but not for `flex`. */
+  fullHeight: { height: '100%' },
   shrink: { flexShrink: 1 },
   centeredText: { textAlign: 'center' },
   stack: { gap: 12 },

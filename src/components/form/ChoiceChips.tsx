@@ -48,7 +48,7 @@ export function ChoiceChips<Value extends string | number>(props: ChoiceChipsPro
             <AppText
               variant="strong"
               color={isSelected ? 'onPrimary' : 'textSecondary'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.15}
               style={styles.label}
             >
               {option.label}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CONTROL_RADIUS, createStylesHook, MIN_TARGET_SIZE } from '../../theme/theme';
 import { AppText } from '../AppText';
 
@@ -12,6 +13,7 @@ export interface FieldTexts {
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: FieldTexts & { children: ReactNode }) {
   const styles = useFieldStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.frame}>
       <AppText variant="label" color="textSecondary">
@@ -19,7 +21,7 @@ export function FieldFrame({ label, hint, error, children }: FieldTexts & { chil
       </AppText>
       {children}
       {error && (
-        <AppText variant="caption" color="danger" role="alert" aria-live="polite">
+        <AppText variant="caption" color="danger" role="alert">
           {error}
         </AppText>
       )}

@@ -2,11 +2,12 @@ import {
   type ComponentType,
   type ReactNode,
   type Ref,
+  useEffect,
   useImperativeHandle,
   useRef,
   useState,
 } from 'react';
-import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MIN_TARGET_SIZE, useColors } from '../../theme/theme';
 import { useFieldStyles } from './FieldFrame';
 
@@ -27,13 +28,21 @@ export interface TextBoxProps extends TextInputProps {
 
 /** A bordered text input. A tap anywhere in the box, its unit included, focuses it. */
 export function TextBox(props: TextBoxProps) {
-  const { isInvalid, leading, trailing, Input = TextInput, ref, ...inputProps } = props;
+  const { isInvalid, leading, trailing, Input = TextInput, autoFocus, ref, ...inputProps } = props;
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const focus = () => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus }), []);
+
+  // On iOS, `autoFocus` ignores `selectTextOnFocus`, and only the focus command honours it.
+  const isFocusedByCommand = autoFocus && Platform.OS === 'ios';
+  useEffect(() => {
+    if (isFocusedByCommand) {
+      inputRef.current?.focus();
+    }
+  }, [isFocusedByCommand]);
 
   return (
     <Pressable
@@ -51,6 +60,7 @@ export function TextBox(props: TextBoxProps) {
       <Input
         {...inputProps}
         ref={inputRef}
+        autoFocus={autoFocus && !isFocusedByCommand}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.onTonal}
         style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}

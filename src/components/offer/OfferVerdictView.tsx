@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { formatMoney } from '../../domain/decimal';
 import type { Offer } from '../../domain/offer';
 import {
@@ -9,6 +8,7 @@ import {
   type OfferContext,
   type OfferVerdict,
 } from '../../domain/offerVerdict';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { describeVerdict } from '../../i18n/describeCalculation';
 import { useFormSelector } from '../form/useFormSelector';
 import { layoutStyles } from '../layoutStyles';
@@ -16,9 +16,6 @@ import { Notice } from '../Notice';
 import type { Tone } from '../tones';
 import { ValueRow } from '../ValueRow';
 import { readOffer } from './offerValues';
-
-/** Long enough that a screen reader does not speak the verdict of every digit typed. */
-const ANNOUNCEMENT_DELAY_MS = 800;
 
 const STATUS_TONES: Record<OfferVerdict['status'], Tone> = {
   belowFloor: 'danger',
@@ -30,12 +27,7 @@ const STATUS_TONES: Record<OfferVerdict['status'], Tone> = {
 function Verdict({ offer, verdict }: { offer: Offer; verdict: OfferVerdict }) {
   const { t } = useTranslation();
   const { title, message, minimumLabel, minimumAmount } = describeVerdict(offer, verdict, t);
-
-  useEffect(() => {
-    const announce = () => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-    const timer = setTimeout(announce, ANNOUNCEMENT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View role="status" style={layoutStyles.stack}>

@@ -53,7 +53,7 @@ export function PlannerMap({ points, polyline }: PlannerMapProps) {
             onDismiss={collapseMap}
             overlayAccessibilityLabel={t('actions.dismiss')}
             style={styles.modal}
-            contentContainerStyle={layoutStyles.fill}
+            contentContainerStyle={layoutStyles.fullHeight}
           >
             <View role="dialog" aria-modal aria-label={t('planner.map')} style={layoutStyles.fill}>
               <ScreenHeader title={t('planner.map')} onBack={collapseMap} />

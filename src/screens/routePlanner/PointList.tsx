@@ -90,6 +90,16 @@ export const PointList = memo(({ points, scrollRef, onChange, onSearch }: PointL
     }
   }
 
+  /** A slow tap starts a drag, which cancels the handle's press, so it counts as that press. */
+  function finishDrag(fromIndex: number, toIndex: number) {
+    const point = points[fromIndex];
+    if (point && fromIndex === toIndex) {
+      openMoveSheet(point);
+    } else {
+      onChange(movePoint(points, fromIndex, toIndex));
+    }
+  }
+
   return (
     <View style={[cardStyles.surface, styles.card]}>
       <Sortable.Grid
@@ -105,7 +115,7 @@ export const PointList = memo(({ points, scrollRef, onChange, onSearch }: PointL
         onActiveItemDropped={() => {
           isReorderingRef.current = false;
         }}
-        onDragEnd={({ fromIndex, toIndex }) => onChange(movePoint(points, fromIndex, toIndex))}
+        onDragEnd={({ fromIndex, toIndex }) => finishDrag(fromIndex, toIndex)}
         renderItem={({ item: point, index }) => (
           <PointRow
             point={point}

@@ -1,46 +1,40 @@
-import { act } from '@testing-library/react-native';
-import { routeSummarySchema } from '../../../domain/route';
+import { act, screen } from '@testing-library/react-native';
+import { openTestStores } from '../../../testing/openTestStores';
 import { buildRoute } from '../../../testing/records';
 import { press } from '../../../testing/renderApp';
-import { FullCalculatorScreen } from '../../fullCalculator/FullCalculatorScreen';
 import { calculateRoute, openSavedRoute, planEnds, ROUTE_RESPONSE } from './plannerSteps';
 
-jest.mock('../../fullCalculator/FullCalculatorScreen', () => ({
-  FullCalculatorScreen: jest.fn(() => null),
-}));
+/** Prices the planner's route and returns the copy of it in the saved calculation. */
+async function saveLinkedRoute(services) {
+  await press('Use in calculation');
+  await press('See result');
+  await press('Save');
+  const { calculations } = await openTestStores(services);
+  const [{ id, route }] = calculations.store.getState().records;
+  return { ...route, polyline: await calculations.loadPolyline(id) };
+}
 
-const calculatorMock = jest.mocked(FullCalculatorScreen);
-const getCalculatorParams = () => calculatorMock.mock.lastCall[0].route.params;
-
-beforeEach(() => calculatorMock.mockClear());
-
-test('passes an unsaved route as a complete record', async () => {
-  await planEnds();
+test('links an unsaved route as a complete record', async () => {
+  const services = await planEnds();
   await calculateRoute();
 
-  await press('Use in calculation');
+  const route = await saveLinkedRoute(services);
 
-  const { route } = getCalculatorParams();
   expect(route).toMatchObject({ ...ROUTE_RESPONSE, name: 'São Paulo → Rio de Janeiro' });
-  expect(routeSummarySchema.safeParse(route).error).toBeUndefined();
 });
 
-test('passes a saved route as it is stored', async () => {
-  await openSavedRoute();
+test('links a saved route as it is stored', async () => {
+  const services = await openSavedRoute();
 
-  await press('Use in calculation');
-
-  expect(getCalculatorParams()).toEqual({ route: buildRoute() });
+  expect(await saveLinkedRoute(services)).toEqual(buildRoute());
 });
 
-test('passes an edited route under another id than the saved one', async () => {
-  await openSavedRoute();
+test('links an edited route under another id than the saved one', async () => {
+  const services = await openSavedRoute();
   await press('Remove Stop 1');
   await calculateRoute();
 
-  await press('Use in calculation');
-
-  expect(getCalculatorParams().route.id).not.toBe(buildRoute().id);
+  expect((await saveLinkedRoute(services)).id).not.toBe(buildRoute().id);
 });
 
 test('typing the distance instead opens the calculator with no route', async () => {
@@ -49,5 +43,5 @@ test('typing the distance instead opens the calculator with no route', async () 
 
   await press('Type the distance instead');
 
-  expect(getCalculatorParams()).toEqual({});
+  expect(screen.getByLabelText('Distance')).toHaveDisplayValue('');
 });
