@@ -68,7 +68,7 @@ export function SheetFrame({ title, onDismiss, footer, isFullHeight, children }:
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + 24 }]}
+        style={[styles.container, { paddingTop: insets.top + 8 }]}
       >
         <Pressable
           accessible={false}

@@ -77,3 +77,9 @@ export function evaluateOffer(offer: OfferTerms, trip: OfferTrip) {
     freightValue,
   };
 }
+
+/** The least rate per km that meets the floor. Rounding half up could give one that does not. */
+export function calculateMinimumPerKm(floorValue: DecimalSource, distanceKm: DecimalSource) {
+  const terms = { amount: 0, unit: 'perKm', includesTolls: false } as const;
+  return evaluateOffer(terms, { floorValue, distanceKm, tolls: 0 }).minimumAmount;
+}

@@ -30,8 +30,12 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
 
   // Arming the guard re-renders the navigators, which must not delay the first keystroke's frame.
   usePreventRemove(useDeferredValue(hasUnsavedChanges), async ({ data: { action } }) => {
-    if (!BACK_ACTION_TYPES.includes(action.type) || (await confirmDiscard())) {
+    if (!BACK_ACTION_TYPES.includes(action.type) || 'isDiscardConfirmed' in action) {
       navigation.dispatch(action);
+    } else if (await confirmDiscard()) {
+      // The mark travels with the action, so other screens that it closes do not ask again.
+      const confirmedAction = { ...action, isDiscardConfirmed: true };
+      navigation.dispatch(confirmedAction);
     }
   });
 }

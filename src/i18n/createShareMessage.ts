@@ -31,9 +31,11 @@ function listOfferLines(calculation: CalculationSummary, t: TFunction): string[]
   if (!calculation.offer || !verdict) {
     return [];
   }
-  // The verdicts on profit and loss would reveal the costs.
-  const status = verdict.meetsFloor ? 'lawful' : 'belowFloor';
-  const texts = describeVerdict(calculation.offer, { ...verdict, status }, t);
+  const texts = describeVerdict(calculation.offer, verdict, t);
+  if (verdict.meetsFloor) {
+    // A profit or a loss would reveal the costs, and the legal minimum would undercut the offer.
+    return [t('share.offer', { amount: texts.offeredAmount, verdict: t('verdicts.lawful.title') })];
+  }
   return [
     t('share.offer', { amount: texts.offeredAmount, verdict: `${texts.title}: ${texts.message}` }),
     t('share.counterOffer', { label: texts.minimumLabel, amount: texts.minimumAmount }),

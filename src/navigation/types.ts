@@ -12,8 +12,8 @@ interface FullCalculatorParams {
   isUnsaved?: boolean;
   /** The values that a new calculation takes over from the quick calculator. */
   quickValues?: { trip: TripValues; offer: Offer | null };
-  /** Links this route, also when the screen is already open. */
-  route?: Route;
+  /** Links this route, also when the screen is already open. Null unlinks the current one. */
+  route?: Route | null;
 }
 
 /** Every tab has a stack with these screens, so that a flow stays in the tab where it began. */
@@ -27,7 +27,8 @@ export type StackParamList = {
   /** `draft` is a result that has not been saved. */
   Result: { calculationId: string; draft?: Calculation };
   PdfPreview: { calculationId: string };
-  RoutePlanner: { routeId?: string } | undefined;
+  /** Opens the saved route `routeId`, or starts from `initialRoute`, which is not saved. */
+  RoutePlanner: { routeId?: string; initialRoute?: Route } | undefined;
   Vehicles: undefined;
   VehicleForm: { vehicleId?: string } | undefined;
   Issuer: undefined;

@@ -61,7 +61,7 @@ function renderHeader({ issuer, quote }: QuoteInputs, { t, language }: Translato
 }
 
 /** The claim is qualified when the act behind the floor may not be the one in force. */
-function renderFloorStatement(calculation: Calculation, t: TFunction) {
+function renderFloorStatement(calculation: Calculation, quote: Quote, t: TFunction) {
   const { modality, tableVersion, freightDate, result } = calculation;
   const detail = t('quoteDocument.floorDetail', {
     floor: result.floorValue,
@@ -69,8 +69,10 @@ function renderFloorStatement(calculation: Calculation, t: TFunction) {
     tableVersion,
     freightDate,
   });
-  const act = findNewerAct(freightDate, tableVersion);
-  if (!act && !isRevisionOverdue(freightDate)) {
+  // A quote offers a future trip, so the table in force when it is issued matters too.
+  const date = quote.issuedOn > freightDate ? quote.issuedOn : freightDate;
+  const act = findNewerAct(date, tableVersion);
+  if (!act && !isRevisionOverdue(date)) {
     return renderNotice('success', detail, t('quoteDocument.meetsFloor'));
   }
   const caveat = act
@@ -116,7 +118,7 @@ function renderPriceSection({ calculation, quote }: QuoteInputs, t: TFunction) {
         ${t('quoteDocument.total')} <strong>${formatMoney(total)}</strong>
       </p>
     `,
-    renderFloorStatement(calculation, t),
+    renderFloorStatement(calculation, quote, t),
   ]);
 }
 

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Calculation, FullCalculation, QuickCalculation } from '../domain/calculation';
 import { formatMoney } from '../domain/decimal';
 import { findNewerAct, getNextRevisionDate, isRevisionOverdue } from '../domain/editions';
+import { calculateMinimumPerKm } from '../domain/offer';
 import { judgeSavedOffer, type OfferVerdict } from '../domain/offerVerdict';
 import { isRaisedToFloor } from '../domain/pricing';
 import { countWaypoints } from '../domain/routingApi';
@@ -116,7 +117,8 @@ function renderOfferSection(calculation: Calculation, t: TFunction) {
 }
 
 function renderQuickContent(calculation: QuickCalculation, t: TFunction) {
-  const { floorValue, perKm } = calculation.result;
+  const { floorValue } = calculation.result;
+  const perKm = calculateMinimumPerKm(floorValue, calculation.distanceKm);
   return [
     renderPanel([
       { label: t('floor.label'), value: formatMoney(floorValue) },

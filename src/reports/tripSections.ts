@@ -80,11 +80,16 @@ export function renderCargoSection(
   t: TFunction,
 ) {
   const { axles, cargoType, modality, emptyReturn } = calculation;
-  const vehicle = [t('axles.count', { axles }), ...vehicleDetails].join(' · ');
+  const vehicleAxles = (calculation.kind === 'full' && calculation.vehicle?.axles) || axles;
+  const vehicle = [t('axles.count', { axles: vehicleAxles }), ...vehicleDetails].join(' · ');
   return renderSection(
     t('documents.vehicleAndCargo'),
     renderFacts([
       { label: t('full.vehicle'), value: vehicle },
+      vehicleAxles !== axles && {
+        label: t('documents.floorAxles'),
+        value: t('axles.count', { axles }),
+      },
       { label: t('trip.cargoType'), value: t(`cargoTypes.${cargoType}.name`) },
       describeMeasure(calculation, 'weightT', t),
       describeMeasure(calculation, 'volumeM3', t),

@@ -55,3 +55,9 @@ test('shows the return leg in the working', () => {
     '500 km × 6,7515 × 1,92 + 665,65',
   );
 });
+
+test('makes no counter-offer to an offer that meets the floor', () => {
+  const message = createMessage(buildFullCalculation({ offer: { ...OFFER, amount: '310' } }));
+
+  expect(message).toMatch(/Oferta: R\$ 310,00\/t\. Paga o piso\.\n\nCalculado/);
+});

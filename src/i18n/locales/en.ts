@@ -143,6 +143,7 @@ export const en: typeof ptBR = {
     displacement: 'Displacement',
     displacementFormula: '{{distanceKm, km}} × R$ {{coefficient}} (CCD)',
     loadUnload: 'Loading and unloading',
+    minimumPerKm: 'Min. {{rate, money}}/km',
     loadUnloadFormula: 'Fixed amount (CC)',
     returnLeg: 'Empty return',
     returnLegFormula: '{{percentage}}% of the displacement',
@@ -224,6 +225,7 @@ export const en: typeof ptBR = {
     noRouteFound: 'No route found.',
     noSavedRoutes: 'You have not saved a route yet.',
     planRoute: 'Plan a new route',
+    openRoute: 'View route',
     editDistance: 'Change the distance',
     unlinkTitle: 'Change the distance?',
     unlinkMessage:
@@ -267,7 +269,7 @@ export const en: typeof ptBR = {
     title: 'Result',
     finalValue: 'Final freight',
     freightAndTolls: '{{freightValue, money}} freight + {{tolls, money}} tolls',
-    freightOnly: '{{perKm}}/km, without tolls',
+    freightOnly: 'Freight only; tolls are paid separately',
     raisedToFloor:
       'Your price with margin, {{priceWithMargin, money}}, is below the minimum. ANTT’s floor applies.',
     breakdown: 'Where the money goes',
@@ -295,6 +297,8 @@ export const en: typeof ptBR = {
     recalculateImpossible: 'This combination is not in today’s table. Edit the calculation.',
     before: 'Before',
     after: 'On today’s table',
+    replaceTitle: 'Save the changes?',
+    replaceMessage: 'To go on, the new values replace those of the saved calculation.',
     keep: 'Keep',
     replace: 'Replace',
   },
@@ -484,6 +488,7 @@ export const en: typeof ptBR = {
     pointKinds: { origin: 'Origin', stop: 'Stop', detour: 'Detour', destination: 'Destination' },
     totalDistance: 'Total distance',
     duration: 'Estimated time',
+    floorAxles: 'Floor based on',
     vehicleAndCargo: 'Vehicle and cargo',
     freight: 'Freight',
     estimatedTolls: 'Tolls (estimate)',
@@ -519,7 +524,7 @@ export const en: typeof ptBR = {
     meetsEarlierFloor: 'This freight meets the floor of an earlier ANTT table',
     floorDetail:
       'The floor is {{floor, money}} under table {{modality}} of {{tableVersion}}, for freight on {{freightDate, date}}.',
-    newerAct: '{{act}} is in force on this date: check the floor on ANTT’s site.',
+    newerAct: '{{act}} is now in force: check the floor on ANTT’s site.',
     revisionOverdue:
       'ANTT was due to revise its table by {{date, date}}: check the floor on ANTT’s site.',
     notes: 'Notes',

@@ -144,6 +144,7 @@ export const ptBR = {
     displacement: 'Deslocamento',
     displacementFormula: '{{distanceKm, km}} × R$ {{coefficient}} (CCD)',
     loadUnload: 'Carga e descarga',
+    minimumPerKm: 'Mín. {{rate, money}}/km',
     loadUnloadFormula: 'Valor fixo (CC)',
     returnLeg: 'Retorno vazio',
     returnLegFormula: '{{percentage}}% do deslocamento',
@@ -225,6 +226,7 @@ export const ptBR = {
     noRouteFound: 'Nenhuma rota encontrada.',
     noSavedRoutes: 'Você ainda não salvou nenhuma rota.',
     planRoute: 'Planejar nova rota',
+    openRoute: 'Ver rota',
     editDistance: 'Alterar a distância',
     unlinkTitle: 'Alterar a distância?',
     unlinkMessage:
@@ -267,7 +269,7 @@ export const ptBR = {
     title: 'Resultado',
     finalValue: 'Valor final',
     freightAndTolls: '{{freightValue, money}} de frete + {{tolls, money}} de pedágio',
-    freightOnly: '{{perKm}}/km, sem pedágio',
+    freightOnly: 'Só o frete; o pedágio é pago à parte',
     raisedToFloor:
       'Seu preço com margem, {{priceWithMargin, money}}, ficou abaixo do mínimo. Vale o piso da ANTT.',
     breakdown: 'Para onde vai o dinheiro',
@@ -295,6 +297,8 @@ export const ptBR = {
     recalculateImpossible: 'Esta combinação não está na tabela de hoje. Edite o cálculo.',
     before: 'Antes',
     after: 'Com a tabela de hoje',
+    replaceTitle: 'Salvar as alterações?',
+    replaceMessage: 'Para continuar, os novos valores substituem os do cálculo salvo.',
     keep: 'Manter',
     replace: 'Substituir',
   },
@@ -486,6 +490,7 @@ export const ptBR = {
     pointKinds: { origin: 'Origem', stop: 'Parada', detour: 'Desvio', destination: 'Destino' },
     totalDistance: 'Distância total',
     duration: 'Tempo estimado',
+    floorAxles: 'Piso calculado com',
     vehicleAndCargo: 'Veículo e carga',
     freight: 'Frete',
     estimatedTolls: 'Pedágio (estimativa)',
@@ -521,7 +526,7 @@ export const ptBR = {
     meetsEarlierFloor: 'Este frete cumpre o piso de uma tabela anterior da ANTT',
     floorDetail:
       'Piso de {{floor, money}} pela tabela {{modality}} da {{tableVersion}}, para frete em {{freightDate, date}}.',
-    newerAct: 'Nesta data já vale a {{act}}: confira o piso no site da ANTT.',
+    newerAct: 'Já vale a {{act}}: confira o piso no site da ANTT.',
     revisionOverdue:
       'A ANTT devia revisar a tabela até {{date, date}}: confira o piso no site da ANTT.',
     notes: 'Observações',

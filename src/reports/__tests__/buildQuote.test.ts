@@ -74,3 +74,15 @@ test('names its file after the number and the client', () => {
     'Quote 0007 - Cliente Exemplo.pdf',
   );
 });
+
+test('qualifies the floor when a newer table is in force on the day of issue', () => {
+  const text = readText(createQuote(buildFullCalculation({ freightDate: '2026-08-15' })));
+
+  expect(text).toMatch(/floor of an earlier ANTT table.*6\.097\/2026 is now in force/);
+});
+
+test('prints the real axles of a vehicle whose floor uses a substitute count', () => {
+  const calculation = buildFullCalculation({ axles: 3, vehicle: buildVehicle({ axles: 2 }) });
+
+  expect(readText(createQuote(calculation))).toContain('Vehicle 2 axles Floor based on 3 axles');
+});

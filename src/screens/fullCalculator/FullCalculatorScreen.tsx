@@ -20,6 +20,7 @@ import {
   buildFullCalculation,
   createFullValues,
   type FullValues,
+  getOfferValues,
   getRouteValues,
   toFullValues,
   validateFullValues,
@@ -38,6 +39,7 @@ function useInitialValues(params: StackParamList['FullCalculator']): FullValues 
     const trip = quickValues?.trip ?? createTripValues(today, defaultVehicle?.axles);
     return {
       ...createFullValues(trip, settings, defaultVehicle),
+      ...(quickValues?.offer && getOfferValues(quickValues.offer)),
       ...(route && getRouteValues(route)),
     };
   });
@@ -47,12 +49,12 @@ function useInitialValues(params: StackParamList['FullCalculator']): FullValues 
   );
 }
 
-/** Links each route that the planner hands to the open form. */
-function PlannedRouteLink({ route }: { route: Route | undefined }) {
+/** Links each route that the planner hands to the open form; null unlinks it. */
+function PlannedRouteLink({ route }: { route: Route | null | undefined }) {
   const changeValues = useValuesChange();
   useEffect(() => {
-    if (route) {
-      changeValues(getRouteValues(route));
+    if (route !== undefined) {
+      changeValues(route ? getRouteValues(route) : { route });
     }
   }, [route, changeValues]);
   return null;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { SelectField } from '../../components/form/SelectField';
 import { useFormSelector } from '../../components/form/useFormSelector';
 import { Notice } from '../../components/Notice';
@@ -9,6 +10,7 @@ import { DistanceField } from '../../components/trip/TripFields';
 import { formatDistance } from '../../domain/numberRules';
 import type { Route } from '../../domain/route';
 import { countWaypoints } from '../../domain/routingApi';
+import { useStores } from '../../hooks/appContext';
 import { useFeedback } from '../../hooks/useFeedback';
 import { type FullValues, getRouteValues } from './fullValues';
 import { RoutePickerSheet } from './RoutePickerSheet';
@@ -17,8 +19,16 @@ import { useValuesChange } from './useValuesChange';
 
 function LinkedRoute({ route, onPick }: { route: Route; onPick(): void }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { routes } = useStores();
   const { requestConfirmation } = useFeedback();
   const changeValues = useValuesChange();
+
+  /** The linked route is a copy, so the saved one opens only while the two are the same. */
+  function openRoute() {
+    const isSaved = routes.findRecord(route.id)?.computedAt === route.computedAt;
+    navigation.navigate('RoutePlanner', isSaved ? { routeId: route.id } : { initialRoute: route });
+  }
 
   async function unlinkRoute() {
     const isConfirmed = await requestConfirmation({
@@ -43,12 +53,10 @@ function LinkedRoute({ route, onPick }: { route: Route; onPick(): void }) {
       {countWaypoints(route.points, 'stop') > 0 && (
         <Notice tone="neutral" message={t('floor.fullLoadScope')} />
       )}
-      <Button
-        variant="tonal"
-        icon="pencil-outline"
-        label={t('full.editDistance')}
-        onPress={unlinkRoute}
-      />
+      <ButtonRow>
+        <Button variant="tonal" label={t('full.openRoute')} onPress={openRoute} />
+        <Button variant="tonal" label={t('full.editDistance')} onPress={unlinkRoute} />
+      </ButtonRow>
     </>
   );
 }

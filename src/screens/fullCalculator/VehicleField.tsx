@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { SelectField } from '../../components/form/SelectField';
@@ -7,28 +8,27 @@ import { type PickerOption, PickerSheet } from '../../components/PickerSheet';
 import { TripAxlesField } from '../../components/trip/TripFields';
 import { useTripValue } from '../../components/trip/tripValues';
 import { getVehicleIcon } from '../../components/vehicleIcon';
-import type { Vehicle } from '../../domain/vehicle';
-import { useVehicles } from '../../hooks/useRecords';
+import { useStores } from '../../hooks/appContext';
+import { useSettings, useVehicles } from '../../hooks/useRecords';
 import { describeVehicle } from '../../i18n/describeVehicle';
-import { getVehicleValues } from './fullValues';
+import { type FullValues, getNoVehicleValues, getVehicleValues } from './fullValues';
 import { useValuesChange } from './useValuesChange';
 
 /** Returns a function that opens the vehicle form and selects the vehicle that it adds. */
-function useVehicleAddition(vehicles: Vehicle[]) {
+function useVehicleAddition() {
   const navigation = useNavigation();
   const changeValues = useValuesChange();
-  const [knownIds, setKnownIds] = useState<string[] | null>(null);
-  const addedVehicle = knownIds && vehicles.find(({ id }) => !knownIds.includes(id));
-
-  useEffect(() => {
-    if (addedVehicle) {
-      changeValues(getVehicleValues(addedVehicle));
-      setKnownIds(null);
-    }
-  }, [addedVehicle, changeValues]);
+  const { store } = useStores().vehicles;
 
   return () => {
-    setKnownIds(vehicles.map(({ id }) => id));
+    const knownIds = store.getState().records.map(({ id }) => id);
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      const addedVehicle = store.getState().records.find(({ id }) => !knownIds.includes(id));
+      if (addedVehicle) {
+        changeValues(getVehicleValues(addedVehicle));
+      }
+    });
     navigation.navigate('VehicleForm');
   };
 }
@@ -37,7 +37,9 @@ export function VehicleField() {
   const { t } = useTranslation();
   const changeValues = useValuesChange();
   const vehicles = useVehicles();
-  const addVehicle = useVehicleAddition(vehicles);
+  const addVehicle = useVehicleAddition();
+  const form = useForm<FullValues>();
+  const settings = useSettings();
   const vehicle = useTripValue('vehicle');
   const axles = useTripValue('axles');
   const [isOpen, setIsOpen] = useState(false);
@@ -54,7 +56,9 @@ export function VehicleField() {
 
   function selectVehicle(id: string | null) {
     const selected = vehicles.find(option => option.id === id);
-    changeValues(selected ? getVehicleValues(selected) : { vehicle: null });
+    changeValues(
+      selected ? getVehicleValues(selected) : getNoVehicleValues(form.getState().values, settings),
+    );
   }
 
   return (

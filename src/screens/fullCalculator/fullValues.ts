@@ -16,6 +16,7 @@ import {
   readNumber,
   readValidNumber,
 } from '../../domain/numberRules';
+import type { Offer } from '../../domain/offer';
 import { priceCalculation } from '../../domain/priceCalculation';
 import type { Route } from '../../domain/route';
 import type { Settings } from '../../domain/settings';
@@ -52,17 +53,36 @@ function mapNumbers<Value>(getValue: (name: NumberName) => Value): Record<Number
   return Object.fromEntries(entries);
 }
 
-function formatNumbers(numbers: Partial<Record<NumberName, string>>) {
+function formatNumbers(numbers: Partial<Record<NumberName, string | null>>) {
   return mapNumbers(name => formatOptionalNumber(numbers[name] ?? null, NUMBER_RULES[name]));
 }
 
-/** The values that choosing `vehicle` sets. */
+/** The values that choosing `vehicle` sets. A dry vehicle leaves a typed refrigeration cost alone. */
 export function getVehicleValues(vehicle: Vehicle) {
   const { consumptionKmL, refrigerationPerHour } = formatNumbers({
     consumptionKmL: vehicle.consumptionKmL,
     refrigerationPerHour: vehicle.refrigerationCostPerHour,
   });
-  return { vehicle, axles: vehicle.axles, consumptionKmL, refrigerationPerHour };
+  return {
+    vehicle,
+    axles: vehicle.axles,
+    consumptionKmL,
+    ...(vehicle.refrigerated && { refrigerationPerHour }),
+  };
+}
+
+/** The values that choosing no vehicle sets. A consumption that the user typed stays. */
+export function getNoVehicleValues(values: FullValues, settings: Settings) {
+  const isFromVehicle =
+    values.vehicle && values.consumptionKmL === getVehicleValues(values.vehicle).consumptionKmL;
+  const { consumptionKmL } = isFromVehicle ? formatNumbers(settings) : values;
+  return { vehicle: null, consumptionKmL };
+}
+
+/** The trip's details that the user typed for an offer in the quick calculator. */
+export function getOfferValues(offer: Offer) {
+  const { tolls, weightT, volumeM3 } = formatNumbers(offer);
+  return { tolls: offer.includesTolls ? tolls : '', weightT, volumeM3 };
 }
 
 /** The values that choosing `route` sets. A distance out of range is left unlinked, to be fixed. */

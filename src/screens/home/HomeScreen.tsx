@@ -81,9 +81,7 @@ export function HomeScreen() {
           <Button
             variant="text"
             label={t('home.seeAll')}
-            onPress={() =>
-              navigation.navigate('CalculationsTab', { screen: 'Calculations', pop: true })
-            }
+            onPress={() => navigation.navigate('Calculations')}
           />
         </View>
       )}

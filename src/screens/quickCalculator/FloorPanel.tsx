@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AmountPanel } from '../../components/AmountPanel';
 import { useFloorRow, useLiveFloor } from '../../components/trip/tripValues';
-import { formatMoney } from '../../domain/decimal';
+import { calculateMinimumPerKm } from '../../domain/offer';
 import { formatFloorFormula } from '../../i18n/describeCalculation';
 
 const NO_FLOOR_REASONS = {
@@ -23,7 +23,9 @@ export function FloorPanel() {
     <AmountPanel
       label={label}
       amount={floor.floorValue}
-      summary={`${formatMoney(floor.floorValue.div(floor.distanceKm))}/km`}
+      summary={t('floor.minimumPerKm', {
+        rate: calculateMinimumPerKm(floor.floorValue, floor.distanceKm),
+      })}
       detail={formatFloorFormula(floor)}
     />
   );

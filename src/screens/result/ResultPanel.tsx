@@ -1,26 +1,30 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { AmountPanel } from '../../components/AmountPanel';
 import type { Calculation } from '../../domain/calculation';
-import { formatMoney } from '../../domain/decimal';
+import { calculateMinimumPerKm } from '../../domain/offer';
 import { describeTrip } from '../../i18n/describeCalculation';
+
+function describeAmount(calculation: Calculation, t: TFunction): string {
+  if (calculation.kind === 'quick') {
+    const rate = calculateMinimumPerKm(calculation.result.floorValue, calculation.distanceKm);
+    return t('floor.minimumPerKm', { rate });
+  }
+  const { tolls } = calculation.costs;
+  const { freightValue } = calculation.result;
+  return Number(tolls) > 0
+    ? t('result.freightAndTolls', { freightValue, tolls })
+    : t('result.freightOnly');
+}
 
 export function ResultPanel({ calculation }: { calculation: Calculation }) {
   const { t } = useTranslation();
-  const { finalValue, perKm } = calculation.result;
   const name = t(calculation.kind === 'full' ? 'result.finalValue' : 'floor.label');
-  const hasTolls = calculation.kind === 'full' && Number(calculation.costs.tolls) > 0;
-  const summary = hasTolls
-    ? t('result.freightAndTolls', {
-        freightValue: calculation.result.freightValue,
-        tolls: calculation.costs.tolls,
-      })
-    : t('result.freightOnly', { perKm: formatMoney(perKm) });
-
   return (
     <AmountPanel
       label={`${name} · ${describeTrip(calculation, t)}`}
-      amount={finalValue}
-      summary={summary}
+      amount={calculation.result.finalValue}
+      summary={describeAmount(calculation, t)}
     />
   );
 }

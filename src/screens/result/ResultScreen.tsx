@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppForm } from '../../components/form/AppForm';
 import { toOfferValues, validateOffer } from '../../components/offer/offerValues';
@@ -12,14 +11,9 @@ import type { ScreenProps } from '../../navigation/types';
 import { ResultView } from './ResultView';
 
 function ResultForm({ calculation, isDraft }: { calculation: Calculation; isDraft: boolean }) {
-  // Each saved version resets the form, even when its offer is the same as before.
-  const initialValues = useMemo(
-    () => ({ ...toOfferValues(calculation.offer), version: calculation }),
-    [calculation],
-  );
   return (
     <AppForm
-      initialValues={initialValues}
+      initialValues={toOfferValues(calculation.offer)}
       validate={values => validateOffer(values, getOfferContext(calculation))}
     >
       <ResultView calculation={calculation} isDraft={isDraft} />
@@ -40,5 +34,5 @@ export function ResultScreen({ route }: ScreenProps<'Result'>) {
       </Screen>
     );
   }
-  return <ResultForm calculation={calculation} isDraft={draft !== undefined} />;
+  return <ResultForm key={calculationId} calculation={calculation} isDraft={draft !== undefined} />;
 }

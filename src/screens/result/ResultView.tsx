@@ -15,7 +15,6 @@ import { type Calculation, MAX_TITLE_LENGTH } from '../../domain/calculation';
 import { getOfferContext } from '../../domain/offerVerdict';
 import { findReplacingAct } from '../../domain/priceCalculation';
 import { isRaisedToFloor } from '../../domain/pricing';
-import { useStores } from '../../hooks/appContext';
 import { useToday } from '../../hooks/useToday';
 import { BreakdownCard } from './BreakdownCard';
 import { ComparisonCard } from './ComparisonCard';
@@ -60,7 +59,6 @@ export function ResultView({
   isDraft: boolean;
 }) {
   const { t } = useTranslation();
-  const { calculations } = useStores();
   const actions = useResultActions(calculation, isDraft);
   const replacingAct = findReplacingAct(calculation, useToday());
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -78,9 +76,10 @@ export function ResultView({
     };
   }
 
-  async function saveTitle(current: Calculation, title: string) {
-    await calculations.save({ ...current, title, hasCustomTitle: true });
-    actions.showSavedRecord();
+  async function openRenameSheet() {
+    if (await actions.confirmImplicitSave()) {
+      openSheet('rename');
+    }
   }
 
   return (
@@ -127,20 +126,22 @@ export function ResultView({
             <OptionRow
               icon="pencil-outline"
               label={t('result.rename')}
-              onPress={() => openSheet('rename')}
+              onPress={closeMenuThen(openRenameSheet)}
             />
-            <OptionRow
-              icon="content-copy"
-              label={t('result.duplicate')}
-              description={t('result.duplicateHint')}
-              onPress={closeMenuThen(actions.duplicateCalculation)}
-            />
-            {calculations.findRecord(calculation.id) && (
-              <OptionRow
-                icon="trash-can-outline"
-                label={t('actions.delete')}
-                onPress={closeMenuThen(actions.deleteCalculation)}
-              />
+            {actions.isStored && (
+              <>
+                <OptionRow
+                  icon="content-copy"
+                  label={t('result.duplicate')}
+                  description={t('result.duplicateHint')}
+                  onPress={closeMenuThen(actions.duplicateCalculation)}
+                />
+                <OptionRow
+                  icon="trash-can-outline"
+                  label={t('actions.delete')}
+                  onPress={closeMenuThen(actions.deleteCalculation)}
+                />
+              </>
             )}
           </View>
         </Sheet>
@@ -151,7 +152,7 @@ export function ResultView({
           label={t('result.titleLabel')}
           initialName={calculation.title}
           maxLength={MAX_TITLE_LENGTH}
-          onSave={title => saveTitle(sheet.current, title)}
+          onSave={title => actions.saveTitle(sheet.current, title)}
           onDismiss={closeSheet}
         />
       )}

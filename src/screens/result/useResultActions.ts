@@ -1,34 +1,43 @@
 import { CommonActions, useNavigation, useNavigationState } from '@react-navigation/native';
+import { useForm } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
 import { useValidValues } from '../../components/form/AppForm';
 import { useIsFormDirty } from '../../components/form/useFormSelector';
-import { type OfferValues, readOffer } from '../../components/offer/offerValues';
+import { type OfferValues, readOffer, toOfferValues } from '../../components/offer/offerValues';
 import type { Calculation } from '../../domain/calculation';
-import { useServices } from '../../hooks/appContext';
+import { useServices, useStores } from '../../hooks/appContext';
 import {
   useCalculationDeletion,
   useCalculationSave,
   useCalculationShare,
 } from '../../hooks/useCalculationActions';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useToday } from '../../hooks/useToday';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { createIdentity } from '../../stores/createIdentity';
+import { saveCalculation } from '../../stores/saveCalculation';
 
 const CALCULATOR_SCREENS = ['QuickCalculator', 'FullCalculator'];
 
 /** What the user can do with a result. Each action includes the offer as currently typed. */
 export function useResultActions(calculation: Calculation, isDraft: boolean) {
   const navigation = useNavigation<ScreenProps<'Result'>['navigation']>();
+  const { t } = useTranslation();
+  const form = useForm<OfferValues>();
   const { clock } = useServices();
+  const stores = useStores();
+  const { requestConfirmation } = useFeedback();
   const today = useToday();
   const getOfferValues = useValidValues<OfferValues>();
-  const saveCalculation = useCalculationSave();
+  const saveWithFeedback = useCalculationSave();
   const shareCalculation = useCalculationShare();
   const deleteCalculation = useCalculationDeletion();
   const isOfferEdited = useIsFormDirty();
   const isAboveItsForm = useNavigationState(state =>
     state.routes.some(({ name }) => name === 'FullCalculator'),
   );
+  const isStored = stores.calculations.findRecord(calculation.id) !== undefined;
   const hasUnsavedChanges = isDraft || isOfferEdited;
 
   // Going back to the form that made a draft loses nothing.
@@ -40,25 +49,38 @@ export function useResultActions(calculation: Calculation, isDraft: boolean) {
     return values && { ...calculation, offer: readOffer(values) };
   }
 
-  /** Drops the draft and the forms behind it, so that going back leaves the flow. */
-  function showSavedRecord() {
-    navigation.setParams({ draft: undefined });
+  function closeScreens(names: string[]) {
     navigation.dispatch(state => {
-      const routes = state.routes.filter(({ name }) => !CALCULATOR_SCREENS.includes(name));
+      const routes = state.routes.filter(({ name }) => !names.includes(name));
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
   }
 
+  /** Drops the draft and the forms behind it, so that going back leaves the flow. */
+  function showSavedRecord({ offer }: Calculation) {
+    form.initialize(toOfferValues(offer));
+    navigation.setParams({ draft: undefined });
+    closeScreens(CALCULATOR_SCREENS);
+  }
+
   async function saveVersion(version: Calculation | null): Promise<boolean> {
-    const isSaved = version !== null && (await saveCalculation(version));
+    const isSaved = version !== null && (await saveWithFeedback(version));
     if (isSaved) {
-      showSavedRecord();
+      showSavedRecord(version);
     }
     return isSaved;
   }
 
-  async function ensureSaved(): Promise<boolean> {
-    return !hasUnsavedChanges || saveVersion(getCurrent());
+  /** For an action that saves as a side effect: asks before a draft replaces the stored record. */
+  async function confirmImplicitSave(): Promise<boolean> {
+    return (
+      !(isDraft && isStored) ||
+      requestConfirmation({
+        title: t('result.replaceTitle'),
+        message: t('result.replaceMessage'),
+        confirmLabel: t('actions.save'),
+      })
+    );
   }
 
   function openCalculator(edited: Calculation, isUnsaved: boolean) {
@@ -73,7 +95,14 @@ export function useResultActions(calculation: Calculation, isDraft: boolean) {
     hasUnsavedChanges,
     getCurrent,
     saveVersion,
-    showSavedRecord,
+    isStored,
+    confirmImplicitSave,
+
+    /** Rejects when the write fails. */
+    async saveTitle(current: Calculation, title: string) {
+      await saveCalculation(stores, { ...current, title, hasCustomTitle: true }, today);
+      showSavedRecord(current);
+    },
 
     editCalculation() {
       const current = getCurrent();
@@ -90,23 +119,32 @@ export function useResultActions(calculation: Calculation, isDraft: boolean) {
     },
 
     async generatePdf() {
-      if (await ensureSaved()) {
+      const isSaved =
+        !hasUnsavedChanges || ((await confirmImplicitSave()) && (await saveVersion(getCurrent())));
+      if (isSaved) {
         navigation.navigate('PdfPreview', { calculationId: calculation.id });
       }
     },
 
-    async duplicateCalculation() {
-      if (await ensureSaved()) {
-        const changes = { ...createIdentity(clock), freightDate: today, offer: null, quote: null };
-        openCalculator({ ...calculation, ...changes }, false);
+    /** Unsaved changes go to the copy, and the stored record stays as it is. */
+    duplicateCalculation() {
+      const current = getCurrent();
+      if (current) {
+        const offer = isOfferEdited ? current.offer : null;
+        const copy = {
+          ...current,
+          ...createIdentity(clock),
+          freightDate: today,
+          offer,
+          quote: null,
+        };
+        openCalculator(copy, false);
       }
     },
 
     async deleteCalculation() {
       if (await deleteCalculation(calculation.id)) {
-        navigation.dispatch(state =>
-          CommonActions.reset({ ...state, routes: state.routes.slice(0, 1), index: 0 }),
-        );
+        closeScreens([...CALCULATOR_SCREENS, 'Result']);
       }
     },
   };

@@ -6,12 +6,13 @@ import type { RoutePlan } from './useRoutePlan';
 
 interface PlannerFooterProps {
   plan: RoutePlan;
+  isSaved: boolean;
   onCalculate(): void;
   onSave(): void;
   onUse(): void;
 }
 
-export function PlannerFooter({ plan, onCalculate, onSave, onUse }: PlannerFooterProps) {
+export function PlannerFooter({ plan, isSaved, onCalculate, onSave, onUse }: PlannerFooterProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
@@ -28,9 +29,7 @@ export function PlannerFooter({ plan, onCalculate, onSave, onUse }: PlannerFoote
   }
   return (
     <ButtonRow>
-      {plan.hasUnsavedChanges && (
-        <Button variant="tonal" label={t('planner.save')} onPress={onSave} />
-      )}
+      {!isSaved && <Button variant="tonal" label={t('planner.save')} onPress={onSave} />}
       <Button label={t('planner.useInCalculation')} onPress={onUse} />
     </ButtonRow>
   );

@@ -28,11 +28,13 @@ import { useRoutePlan } from './useRoutePlan';
 interface RoutePlannerProps {
   /** The stored version of the route being edited; null for a new route. */
   savedRoute: Route | null;
+  /** What a route that is not saved starts from; null starts empty. */
+  initialRoute: Route | null;
   onSaved(routeId: string): void;
   onDeleted(): void;
 }
 
-export function RoutePlanner({ savedRoute, onSaved, onDeleted }: RoutePlannerProps) {
+export function RoutePlanner({ savedRoute, initialRoute, onSaved, onDeleted }: RoutePlannerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -40,7 +42,7 @@ export function RoutePlanner({ savedRoute, onSaved, onDeleted }: RoutePlannerPro
   const { routes } = useStores();
   const { showSuccess } = useFeedback();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const plan = useRoutePlan(savedRoute);
+  const plan = useRoutePlan(savedRoute ?? initialRoute);
   const { points, setPoints, route, hasUnsavedChanges } = plan;
   const [searchedPoint, setSearchedPoint] = useState<DraftPoint | null>(null);
   const [routeToName, setRouteToName] = useState<Route | null>(null);
@@ -98,6 +100,7 @@ export function RoutePlanner({ savedRoute, onSaved, onDeleted }: RoutePlannerPro
       footer={
         <PlannerFooter
           plan={plan}
+          isSaved={savedRoute !== null && !hasUnsavedChanges}
           onCalculate={calculateRoute}
           onSave={() => setRouteToName(createRecord(savedRoute))}
           onUse={openCalculator}

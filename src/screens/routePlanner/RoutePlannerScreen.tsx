@@ -33,6 +33,7 @@ export function RoutePlannerScreen({ navigation, route }: ScreenProps<'RoutePlan
   return (
     <RoutePlanner
       savedRoute={record}
+      initialRoute={route.params?.initialRoute ?? null}
       onSaved={id => navigation.setParams({ routeId: id })}
       onDeleted={() => setIsDeleted(true)}
     />

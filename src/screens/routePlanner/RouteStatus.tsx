@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { formatDistance, NUMBER_RULES } from '../../domain/numberRules';
 import { hasLargeAccessShare } from '../../domain/routeRules';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatDuration } from '../../i18n/formatDuration';
 import type { RoutePlan } from './useRoutePlan';
 import type { PlannedRoute, RouteFailure } from './useRouteQuery';
@@ -28,19 +28,13 @@ function describeFailure(failure: RouteFailure, t: TFunction) {
   };
 }
 
-/** Has a screen reader speak `message` when it appears, far from the button that was pressed. */
-function useAnnouncement(message: string) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-}
-
 function useTypeDistanceAction() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return {
     label: t('planner.typeDistance'),
-    onPress: () => navigation.navigate('FullCalculator', {}, { pop: true, merge: true }),
+    onPress: () =>
+      navigation.navigate('FullCalculator', { route: null }, { pop: true, merge: true }),
   };
 }
 

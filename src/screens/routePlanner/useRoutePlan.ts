@@ -5,14 +5,14 @@ import { suggestRouteName } from '../../domain/routeRules';
 import { useRouteQuery } from './useRouteQuery';
 
 /** The points being edited, and the route that belongs to exactly those points, if any. */
-export function useRoutePlan(savedRoute: Route | null) {
-  const savedPoints = createDraftPoints(savedRoute?.points);
-  const [points, setPoints] = useState(savedPoints);
+export function useRoutePlan(baseRoute: Route | null) {
+  const basePoints = createDraftPoints(baseRoute?.points);
+  const [points, setPoints] = useState(basePoints);
   const query = useRouteQuery(points);
 
-  const hasEditedPoints = !arePointsEqual(points, savedPoints);
-  const route = query.route ?? (hasEditedPoints ? null : savedRoute);
-  const hasCustomName = savedRoute && savedRoute.name !== suggestRouteName(savedRoute.points);
+  const hasEditedPoints = !arePointsEqual(points, basePoints);
+  const route = query.route ?? (hasEditedPoints ? null : baseRoute);
+  const hasCustomName = baseRoute && baseRoute.name !== suggestRouteName(baseRoute.points);
 
   return {
     ...query,
@@ -20,8 +20,8 @@ export function useRoutePlan(savedRoute: Route | null) {
     setPoints,
     route,
     /** A name that the user typed outlives a change of the points; a suggested one follows it. */
-    name: hasCustomName ? savedRoute.name : suggestRouteName(listPickedPoints(points)),
-    hasUnsavedChanges: hasEditedPoints || route?.computedAt !== savedRoute?.computedAt,
+    name: hasCustomName ? baseRoute.name : suggestRouteName(listPickedPoints(points)),
+    hasUnsavedChanges: hasEditedPoints || route?.computedAt !== baseRoute?.computedAt,
   };
 }
 

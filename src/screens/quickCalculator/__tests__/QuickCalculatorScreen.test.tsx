@@ -31,7 +31,9 @@ describe('the floor', () => {
   test('shows its working', async () => {
     await openQuick();
 
-    expect(getPanel()).toHaveTextContent(/R\$ 4\.041,40R\$ 8,08\/km500 km × 6,7515 \+ 665,65/);
+    expect(getPanel()).toHaveTextContent(
+      /R\$ 4\.041,40Min\. R\$ 8,09\/km500 km × 6,7515 \+ 665,65/,
+    );
   });
 
   test.each(['0', '10.001', '1.2.3', '-5', 'abc'])('is absent for a distance of %p', async text => {
@@ -225,4 +227,30 @@ test('Open in full carries the values over', async () => {
   await press('Open in full');
 
   expect(screen.getByTestId('live-floor')).toHaveTextContent(/4\.401,39/);
+});
+
+test('Open in full carries over the tolls and the weight of the offer', async () => {
+  await openQuick();
+  await press('Per t', 'radio');
+  await fillInput('Offer amount', '170');
+  await fillInput('Weight', '27');
+  await press('The amount includes tolls', 'switch');
+  await fillInput('Tolls', '320');
+
+  await press('Open in full');
+
+  expect(screen.getByLabelText('Tolls')).toHaveDisplayValue('320,00');
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('27');
+});
+
+test('leaving two edited forms at once asks once', async () => {
+  await openQuick();
+  await press('Open in full');
+  await fillInput('Tolls', '320');
+  await press('Home');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  await press('Discard');
+
+  expect(screen.getByText('No calculations yet')).toBeVisible();
 });

@@ -167,6 +167,22 @@ describe('Edit', () => {
     );
   });
 
+  test('asks before a PDF replaces the stored record', async () => {
+    await editMargin();
+
+    await press('Generate PDF');
+
+    expect(screen.getByText('Save the changes?')).toBeVisible();
+  });
+
+  test('then Duplicate leaves the stored record as it is', async () => {
+    const services = await editMargin();
+
+    await chooseMenuAction('Duplicate');
+
+    expect(await listSaved(services)).toMatchObject([{ costs: { marginPct: '20' } }]);
+  });
+
   test('is not lost without a question', async () => {
     await editMargin();
 

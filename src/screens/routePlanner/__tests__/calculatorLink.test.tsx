@@ -45,3 +45,32 @@ test('typing the distance instead opens the calculator with no route', async () 
 
   expect(screen.getByLabelText('Distance')).toHaveDisplayValue('');
 });
+
+describe('from a calculator with an unsaved linked route', () => {
+  async function reopenRoute() {
+    const services = await planEnds();
+    await calculateRoute();
+    await press('Use in calculation');
+    await press('View route');
+    return services;
+  }
+
+  test('the route can still be saved', async () => {
+    const services = await reopenRoute();
+
+    await press('Save route');
+    await press('Save');
+
+    expect((await openTestStores(services)).routes.store.getState().records).toHaveLength(1);
+  });
+
+  test('typing the distance instead unlinks it', async () => {
+    const { connectivity } = await reopenRoute();
+    await press(/^Swap/);
+    act(() => connectivity.setOnline(false));
+
+    await press('Type the distance instead');
+
+    expect(screen.getByLabelText('Distance')).toBeVisible();
+  });
+});
