@@ -28,14 +28,7 @@ export function AmountPanel({ label, amount, summary, detail }: AmountPanelProps
         allowFontScaling={false}
         style={[styles.amount, amountText.length > LONG_AMOUNT_LENGTH && styles.longAmount]}
       >
-        <AppText
-          variant="headline"
-          color="onHeaderMuted"
-          allowFontScaling={false}
-          style={styles.currency}
-        >
-          {'R$\u00a0'}
-        </AppText>
+        {CURRENCY_SYMBOL}
         {amountText}
       </AppText>
       <View style={layoutStyles.spread}>
@@ -68,3 +61,15 @@ const styles = StyleSheet.create({
   // A nested text's line height applies to the whole line on Android.
   currency: { lineHeight: 48 },
 });
+
+/** One element for every render, so that React skips it as the amount changes. */
+const CURRENCY_SYMBOL = (
+  <AppText
+    variant="headline"
+    color="onHeaderMuted"
+    allowFontScaling={false}
+    style={styles.currency}
+  >
+    {'R$\u00a0'}
+  </AppText>
+);

@@ -69,7 +69,7 @@ export function OfferCard({ context, verdict }: OfferCardProps) {
         />
         {quantityDetail && <DetailField key={quantityDetail} detail={quantityDetail} />}
       </Columns>
-      {verdict}
+      {terms.hasAmount && verdict}
       {(terms.hasAmount || terms.includesTolls) && (
         <SwitchRow
           label={t('offer.includesTolls')}
