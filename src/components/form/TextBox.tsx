@@ -7,7 +7,14 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Platform, Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 import { MIN_TARGET_SIZE, useColors } from '../../theme/theme';
 import { useFieldStyles } from './FieldFrame';
 
@@ -57,35 +64,38 @@ export function TextBox(props: TextBoxProps) {
       ]}
     >
       {leading}
-      <Input
-        {...inputProps}
-        ref={inputRef}
-        autoFocus={autoFocus && !isFocusedByCommand}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.onTonal}
-        style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
-        onFocus={event => {
-          setIsFocused(true);
-          inputProps.onFocus?.(event);
-        }}
-        onBlur={event => {
-          setIsFocused(false);
-          inputProps.onBlur?.(event);
-        }}
-      />
+      <View style={styles.inputFrame}>
+        <Input
+          {...inputProps}
+          ref={inputRef}
+          autoFocus={autoFocus && !isFocusedByCommand}
+          placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={2}
+          cursorColor={colors.onTonal}
+          style={[
+            styles.input,
+            inputProps.multiline ? styles.multiline : styles.singleLine,
+            { color: colors.text },
+          ]}
+          onFocus={event => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+        />
+      </View>
       {trailing}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TARGET_SIZE,
-    padding: 0,
-    fontSize: 17,
-    fontVariant: ['tabular-nums'],
-  },
+  inputFrame: { flex: 1, minHeight: MIN_TARGET_SIZE },
+  input: { padding: 0, fontSize: 17, fontVariant: ['tabular-nums'] },
+  // Out of the flow, so that a keystroke does not lay out the form again.
+  singleLine: { position: 'absolute', top: 0, left: 0, width: '100%', height: MIN_TARGET_SIZE },
   multiline: { minHeight: 88, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
 });
