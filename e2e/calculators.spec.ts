@@ -136,7 +136,8 @@ test('on the soy trip, R$ 270/t with tolls is short and R$ 282,40/t is the count
   await app.press('See result');
   await expect(getPanel(app)).toContainText('R$ 10.448,68');
 
-  await app.choose('Per t');
+  await app.press(/^How the offer is paid/);
+  await app.choose('Per tonne');
   await app.fill('Offer amount', '270');
   await page.getByRole('switch', { name: 'The amount includes tolls' }).click();
 

@@ -56,6 +56,8 @@ test('quick calculator', async ({ app, t, capture }) => {
   await app.fill(t('fields.distanceKm'), '500');
   await app.fill(t('offer.amount'), '3.800,00');
   await capture('quick-offer-below-floor');
+  await app.press(startsWith(t('offer.unit')));
+  await capture('quick-unit-picker');
   await app.choose(t('offer.units.perTonne'));
   await app.fill(t('offer.amount'), '170');
   await capture('quick-offer-incomplete');
@@ -126,6 +128,7 @@ test('result', async ({ app, t, capture }) => {
   await app.seed(SAMPLE_DATA);
   await app.press(/Sorriso/);
   await capture('result-full');
+  await app.press(startsWith(t('offer.unit')));
   await app.choose(t('offer.units.perTonne'));
   await app.fill(t('offer.amount'), '310');
   await app.page.getByRole('switch', { name: t('offer.includesTolls') }).click();

@@ -34,3 +34,9 @@ export async function fillInput(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await flushPromises();
 }
+
+/** Opens the picker of the field `label` and taps `option`. */
+export async function chooseOption(label: string, option: string) {
+  await press(new RegExp(`^${label}:`));
+  await press(new RegExp(option), 'radio');
+}

@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { formatNumber, NUMBER_RULES, readOptionalNumber } from '../../domain/numberRules';
-import { OFFER_AMOUNT_RULES, OFFER_UNITS, type OfferUnit } from '../../domain/offer';
+import { OFFER_AMOUNT_RULES, type OfferUnit } from '../../domain/offer';
 import {
   listRequestedDetails,
   type OfferContext,
   type OfferDetail,
 } from '../../domain/offerVerdict';
+import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Columns } from '../Columns';
-import { ChoiceChips } from '../form/ChoiceChips';
 import { NumberField } from '../form/NumberField';
 import { SwitchRow } from '../form/SwitchRow';
 import { useFormSelector } from '../form/useFormSelector';
+import { layoutStyles } from '../layoutStyles';
+import { OfferUnitPicker } from './OfferUnitPicker';
 import type { OfferValues } from './offerValues';
 
 interface OfferCardProps {
@@ -54,13 +57,13 @@ export function OfferCard({ context, verdict }: OfferCardProps) {
   }
 
   return (
-    <Card title={t('offer.title')}>
-      <ChoiceChips
-        label={t('offer.unit')}
-        options={OFFER_UNITS.map(value => ({ value, label: t(`offer.units.${value}`) }))}
-        value={terms.unit}
-        onChange={selectUnit}
-      />
+    <Card>
+      <View style={[layoutStyles.spread, styles.header]}>
+        <AppText variant="strong" role="heading">
+          {t('offer.title')}
+        </AppText>
+        <OfferUnitPicker unit={terms.unit} onSelect={selectUnit} />
+      </View>
       <Columns>
         <NumberField
           name="amount"
@@ -82,3 +85,6 @@ export function OfferCard({ context, verdict }: OfferCardProps) {
     </Card>
   );
 }
+
+// The picker's touch target is taller than the title, so the row gives the excess back.
+const styles = StyleSheet.create({ header: { marginTop: -12, marginBottom: -16 } });

@@ -254,7 +254,7 @@ export const en: typeof ptBR = {
     title: 'Offer received',
     amount: 'Offer amount',
     unit: 'How the offer is paid',
-    units: { total: 'Total', perTonne: 'Per t', perKm: 'Per km', perM3: 'Per m³' },
+    units: { total: 'Total', perTonne: 'Per tonne', perKm: 'Per km', perM3: 'Per m³' },
     includesTolls: 'The amount includes tolls',
     includesTollsHint: 'When off, tolls are paid separately',
     missing: {

@@ -254,7 +254,7 @@ export const ptBR = {
     title: 'Oferta recebida',
     amount: 'Valor da oferta',
     unit: 'Como a oferta é paga',
-    units: { total: 'Total', perTonne: 'Por t', perKm: 'Por km', perM3: 'Por m³' },
+    units: { total: 'Total', perTonne: 'Por tonelada', perKm: 'Por km', perM3: 'Por m³' },
     includesTolls: 'O valor inclui o pedágio',
     includesTollsHint: 'Desligado: o pedágio é pago à parte',
     missing: {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { openTestStores } from '../../../testing/openTestStores';
 import { buildRoute, buildVehicle } from '../../../testing/records';
-import { fillInput, press, renderApp } from '../../../testing/renderApp';
+import { chooseOption, fillInput, press, renderApp } from '../../../testing/renderApp';
 
 const PLAZA = { name: 'Itatiaia', road: 'BR-116', pricePerAxle: 10, tariffDate: '2026-09-01' };
 const ROUTE = buildRoute({
@@ -28,11 +28,6 @@ async function openFull(settings = {}) {
   });
   await press('Full calculation');
   return services;
-}
-
-async function choose(field, option) {
-  await press(new RegExp(`^${field}:`));
-  await press(new RegExp(option), 'radio');
 }
 
 async function linkRoute() {
@@ -101,7 +96,7 @@ test('an error states the limits', async () => {
 test('choosing a refrigerated vehicle shows its hourly cost', async () => {
   await openFull();
 
-  await choose('Vehicle', 'Baú frio');
+  await chooseOption('Vehicle', 'Baú frio');
 
   expect(screen.getByLabelText('Refrigeration cost')).toHaveDisplayValue('52,00');
 });
@@ -109,11 +104,11 @@ test('choosing a refrigerated vehicle shows its hourly cost', async () => {
 test('hidden refrigeration fields add no cost', async () => {
   const services = await openFull();
   await fillInput('Distance', '500');
-  await choose('Cargo type', 'Refrigerated or heated');
+  await chooseOption('Cargo type', 'Refrigerated or heated');
   await fillInput('Refrigeration cost', '30');
   await fillInput('Refrigeration hours', '10');
 
-  await choose('Cargo type', 'General cargo');
+  await chooseOption('Cargo type', 'General cargo');
 
   expect((await saveResult(services)).result.refrigerationCost).toBe('0');
 });
@@ -121,10 +116,10 @@ test('hidden refrigeration fields add no cost', async () => {
 test('a substitute axle count ends when the cargo changes', async () => {
   const services = await openFull({ defaultVehicleId: 'reefer' });
   await fillInput('Distance', '500');
-  await choose('Cargo type', 'Containerised');
+  await chooseOption('Cargo type', 'Containerised');
   await press('Use 3 axles');
 
-  await choose('Cargo type', 'General cargo');
+  await chooseOption('Cargo type', 'General cargo');
 
   expect((await saveResult(services)).axles).toBe(2);
 });
@@ -200,7 +195,7 @@ describe('the toll estimate', () => {
   test('follows a change of vehicle', async () => {
     await press(/^Use estimate/);
 
-    await choose('Vehicle', 'Bitrem');
+    await chooseOption('Vehicle', 'Bitrem');
 
     expect(getTolls()).toHaveDisplayValue('70,00');
   });
@@ -218,7 +213,7 @@ describe('the toll estimate', () => {
     await press(/^Use estimate/);
     await fillInput('Tolls', '55');
 
-    await choose('Vehicle', 'Bitrem');
+    await chooseOption('Vehicle', 'Bitrem');
 
     expect(getTolls()).toHaveDisplayValue('55');
   });

@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildVehicle } from '../../../testing/records';
-import { fillInput, press, renderApp } from '../../../testing/renderApp';
-
-async function choose(field, option) {
-  await press(new RegExp(`^${field}:`));
-  await press(new RegExp(option), 'radio');
-}
+import { chooseOption, fillInput, press, renderApp } from '../../../testing/renderApp';
 
 async function openVehicleForm() {
   await press(/^Vehicle:/);
@@ -23,18 +18,18 @@ beforeEach(async () => {
 });
 
 test('a dry vehicle keeps a typed refrigeration cost', async () => {
-  await choose('Cargo type', 'Refrigerated or heated');
+  await chooseOption('Cargo type', 'Refrigerated or heated');
   await fillInput('Refrigeration cost', '35');
 
-  await choose('Vehicle', 'Bitrem');
+  await chooseOption('Vehicle', 'Bitrem');
 
   expect(screen.getByLabelText('Refrigeration cost')).toHaveDisplayValue('35');
 });
 
 test('dropping the vehicle restores the default consumption', async () => {
-  await choose('Vehicle', 'Bitrem');
+  await chooseOption('Vehicle', 'Bitrem');
 
-  await choose('Vehicle', 'Just give the axles');
+  await chooseOption('Vehicle', 'Just give the axles');
 
   expect(screen.getByLabelText('Consumption')).toHaveDisplayValue('2,5');
 });

@@ -1,18 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { openTestStores } from '../../../testing/openTestStores';
-import { fillInput, flushPromises, press, renderApp } from '../../../testing/renderApp';
+import {
+  chooseOption,
+  fillInput,
+  flushPromises,
+  press,
+  renderApp,
+} from '../../../testing/renderApp';
 
 async function openQuick(distance = '500') {
   const services = await renderApp();
   await press('Quick calculation');
   await fillInput('Distance', distance);
   return services;
-}
-
-async function chooseCargo(name) {
-  await press(/^Cargo type/);
-  await press(new RegExp(name), 'radio');
 }
 
 async function chooseDate(date) {
@@ -45,16 +46,16 @@ describe('the floor', () => {
   test('includes the empty return once a container is chosen', async () => {
     await openQuick('400');
 
-    await chooseCargo('Containerised');
+    await chooseOption('Cargo type', 'Containerised');
 
     expect(getPanel()).toHaveTextContent(/5\.811,37/);
   });
 
   test('drops the empty return when the cargo is no longer a container', async () => {
     await openQuick();
-    await chooseCargo('Containerised');
+    await chooseOption('Cargo type', 'Containerised');
 
-    await chooseCargo('General cargo');
+    await chooseOption('Cargo type', 'General cargo');
 
     expect(getPanel()).toHaveTextContent(/4\.041,40/);
   });
@@ -99,7 +100,7 @@ test('shows a typed number as it was understood on blur', async () => {
 describe('a blank cell', () => {
   beforeEach(async () => {
     await openQuick();
-    await chooseCargo('Containerised');
+    await chooseOption('Cargo type', 'Containerised');
     await press('2 axles', 'radio');
   });
 
@@ -126,7 +127,7 @@ describe('an offer', () => {
 
   test('per tonne asks for the weight', async () => {
     await openQuick();
-    await press('Per t', 'radio');
+    await chooseOption('How the offer is paid', 'Per tonne');
 
     await fillInput('Offer amount', '150');
 
@@ -137,7 +138,7 @@ describe('an offer', () => {
     await openQuick();
     await fillInput('Offer amount', '1.500');
 
-    await press('Per km', 'radio');
+    await chooseOption('How the offer is paid', 'Per km');
 
     expect(screen.getByLabelText('Offer amount')).toHaveDisplayValue('1.500,00');
   });
@@ -231,7 +232,7 @@ test('Open in full carries the values over', async () => {
 
 test('Open in full carries over the tolls and the weight of the offer', async () => {
   await openQuick();
-  await press('Per t', 'radio');
+  await chooseOption('How the offer is paid', 'Per tonne');
   await fillInput('Offer amount', '170');
   await fillInput('Weight', '27');
   await press('The amount includes tolls', 'switch');

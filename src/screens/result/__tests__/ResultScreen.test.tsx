@@ -6,7 +6,7 @@ import {
   buildRouteCalculation,
   TRIP_COSTS,
 } from '../../../testing/records';
-import { fillInput, press, renderApp } from '../../../testing/renderApp';
+import { chooseOption, fillInput, press, renderApp } from '../../../testing/renderApp';
 
 const OFFER = {
   amount: '9000',
@@ -122,7 +122,7 @@ describe('an offer', () => {
   test('does not ask for a weight that the calculation has', async () => {
     await openResult();
 
-    await press('Per t', 'radio');
+    await chooseOption('How the offer is paid', 'Per tonne');
 
     expect(screen.queryByLabelText('Weight')).toBeNull();
   });
