@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { type ColorTokens, DARK_COLORS, LIGHT_COLORS } from './colors';
 
 export const PAGE_PADDING = 16;
@@ -8,17 +9,19 @@ export const CONTROL_RADIUS = 12;
 export const MIN_TARGET_SIZE = 48;
 export const TAB_BAR_HEIGHT = 58;
 
-type AppTheme = MD3Theme & { tokens: ColorTokens };
+type AppTheme = Pick<MD3Theme, 'dark' | 'roundness' | 'colors'> & { tokens: ColorTokens };
 
-/** Maps the tokens onto Paper's roles, so that none of Paper's default purple shows. */
-function createTheme(base: MD3Theme, tokens: ColorTokens): AppTheme {
+/**
+ * Maps the tokens onto all of Paper's roles; PaperProvider adds the fonts. Importing Paper's own
+ * themes as a base would put the whole library in the bundle.
+ */
+function createTheme(tokens: ColorTokens, dark: boolean): AppTheme {
   const { card } = tokens;
   return {
-    ...base,
+    dark,
     tokens,
     roundness: CONTROL_RADIUS / 3,
     colors: {
-      ...base.colors,
       primary: tokens.primary,
       onPrimary: tokens.onPrimary,
       primaryContainer: tokens.tonal,
@@ -27,18 +30,29 @@ function createTheme(base: MD3Theme, tokens: ColorTokens): AppTheme {
       onSecondary: tokens.onPrimary,
       secondaryContainer: tokens.tonal,
       onSecondaryContainer: tokens.onTonal,
+      tertiary: tokens.primary,
+      onTertiary: tokens.onPrimary,
+      tertiaryContainer: tokens.tonal,
+      onTertiaryContainer: tokens.onTonal,
       background: tokens.background,
       onBackground: tokens.text,
       surface: card,
       onSurface: tokens.text,
       surfaceVariant: tokens.subtle,
       onSurfaceVariant: tokens.textMuted,
+      surfaceDisabled: tokens.subtle,
+      onSurfaceDisabled: tokens.textMuted,
       outline: tokens.fieldBorder,
       outlineVariant: tokens.border,
       inverseSurface: tokens.text,
       inverseOnSurface: tokens.background,
       inversePrimary: tokens.tonal,
       error: tokens.danger,
+      onError: tokens.dangerTint,
+      errorContainer: tokens.dangerTint,
+      onErrorContainer: tokens.danger,
+      shadow: tokens.header,
+      scrim: tokens.header,
       backdrop: tokens.backdrop,
       elevation: {
         level0: 'transparent',
@@ -52,8 +66,8 @@ function createTheme(base: MD3Theme, tokens: ColorTokens): AppTheme {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+export const LIGHT_THEME = createTheme(LIGHT_COLORS, false);
+export const DARK_THEME = createTheme(DARK_COLORS, true);
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
