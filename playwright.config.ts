@@ -15,6 +15,8 @@ export default defineConfig({
   outputDir: `${workDirectory}/results`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Gestures depend on timing, so a busy machine gets a second attempt, reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

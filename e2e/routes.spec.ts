@@ -29,6 +29,8 @@ async function getCenter(button: Locator) {
 }
 
 async function dragUp(app: AppDriver, handleName: string, distance: number) {
+  // The list ignores a touch until 100 ms after its rows are measured, sooner than a user can act.
+  await app.page.waitForTimeout(1000);
   const { x, y } = await getCenter(app.getButton(handleName));
   await app.page.mouse.down();
   // A row lifts only after a short hold.
