@@ -5,7 +5,7 @@ import { createNumberSchema, decimalSchema, NUMBER_RULES } from './numberRules';
 import { offerSchema } from './offer';
 import { quoteSchema } from './quote';
 import { axlesSchema, recordFields, type WithPolyline } from './record';
-import { routeSummarySchema } from './route';
+import { type RouteSummary, routeSummarySchema } from './route';
 import { vehicleSchema } from './vehicle';
 
 export const MAX_TITLE_LENGTH = 80;
@@ -95,3 +95,7 @@ export type CalculationKind = CalculationSummary['kind'];
 export type QuickCalculation = WithPolyline<z.infer<typeof quickCalculationSchema>>;
 export type FullCalculation = WithPolyline<z.infer<typeof fullCalculationSchema>>;
 export type Calculation = QuickCalculation | FullCalculation;
+
+export function getRoute(calculation: CalculationSummary): RouteSummary | null {
+  return calculation.kind === 'full' ? calculation.route : null;
+}

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
-import type { CalculationSummary } from '../domain/calculation';
+import { type CalculationSummary, getRoute } from '../domain/calculation';
 import { findNewerAct } from '../domain/editions';
 import { judgeSavedOffer } from '../domain/offerVerdict';
 import { describeTrip, describeVerdict, formatFloorFormula } from './describeCalculation';
 
 function listTripLines(calculation: CalculationSummary, t: TFunction): string[] {
-  const points = calculation.kind === 'full' ? (calculation.route?.points ?? []) : [];
+  const points = getRoute(calculation)?.points ?? [];
   const places = points.filter(point => point.kind !== 'detour').map(point => point.label);
   return [
     places.join(' → '),

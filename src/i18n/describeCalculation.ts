@@ -54,10 +54,18 @@ export function formatFloorFormula({
   return `${factors.join(' × ')} + ${formatDecimal(coefficients.loadUnloadCoef, 2)}`;
 }
 
+const VERDICT_TONES = {
+  belowFloor: 'danger',
+  loss: 'warning',
+  lawful: 'success',
+  profit: 'success',
+} as const;
+
 export function describeVerdict(offer: Offer, verdict: OfferVerdict, t: TFunction) {
   const { status, floorGap, profit } = verdict;
   const rule = OFFER_AMOUNT_RULES[offer.unit];
   return {
+    tone: VERDICT_TONES[status],
     title: t(`verdicts.${status}.title`),
     message: t(`verdicts.${status}.message`, { floorGap, profit: profit?.abs() }),
     offeredAmount: formatQuantity(offer.amount, rule),

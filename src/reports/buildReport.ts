@@ -1,17 +1,22 @@
 /** The user's own report: in full for a full calculation, and of the floor alone for a quick one. */
 import type { TFunction } from 'i18next';
-import type { Calculation, FullCalculation, QuickCalculation } from '../domain/calculation';
+import {
+  type Calculation,
+  type FullCalculation,
+  getRoute,
+  type QuickCalculation,
+} from '../domain/calculation';
 import { formatMoney } from '../domain/decimal';
 import { findNewerAct, getNextRevisionDate, isRevisionOverdue } from '../domain/editions';
 import { calculateMinimumPerKm } from '../domain/offer';
-import { judgeSavedOffer, type OfferVerdict } from '../domain/offerVerdict';
+import { judgeSavedOffer } from '../domain/offerVerdict';
 import { isRaisedToFloor } from '../domain/pricing';
 import { countWaypoints } from '../domain/routingApi';
 import { describeFloorTerms, describeVerdict } from '../i18n/describeCalculation';
 import { renderCostSection, renderSummarySection } from './costSections';
 import { createPdfFileName } from './fileName';
 import { html } from './html';
-import { LOGO, type NoticeTone } from './icons';
+import { LOGO } from './icons';
 import {
   type PdfDocument,
   renderAmountTable,
@@ -24,14 +29,7 @@ import {
   renderTiles,
   type Translator,
 } from './parts';
-import { getRoute, getTollsLabel, renderCargoSection, renderRouteSection } from './tripSections';
-
-const VERDICT_TONES: Record<OfferVerdict['status'], NoticeTone> = {
-  belowFloor: 'danger',
-  loss: 'warning',
-  lawful: 'success',
-  profit: 'success',
-};
+import { getTollsLabel, renderCargoSection, renderRouteSection } from './tripSections';
 
 interface ReportInputs {
   calculation: Calculation;
@@ -112,7 +110,7 @@ function renderOfferSection(calculation: Calculation, t: TFunction) {
     offer.includesTolls && { label: t('offer.freight'), value: formatMoney(verdict.freightValue) },
     { label: texts.minimumLabel, value: texts.minimumAmount },
   ]);
-  const notice = renderNotice(VERDICT_TONES[verdict.status], texts.message, texts.title);
+  const notice = renderNotice(texts.tone, texts.message, texts.title);
   return renderSection(t('offer.title'), html`<div class="offer">${facts} ${notice}</div>`);
 }
 

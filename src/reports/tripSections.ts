@@ -1,18 +1,14 @@
 /** The sections that a client may see, so both documents use them. */
 import type { TFunction } from 'i18next';
-import type { CalculationSummary } from '../domain/calculation';
+import { type CalculationSummary, getRoute } from '../domain/calculation';
 import { toPositiveDecimal } from '../domain/decimal';
 import { formatDistance, formatQuantity, NUMBER_RULES } from '../domain/numberRules';
-import type { RoutePoint, RouteSummary } from '../domain/route';
+import type { RoutePoint } from '../domain/route';
 import { formatDuration } from '../i18n/formatDuration';
 import { getPinLabels } from '../services/map/pins';
 import { WAYPOINT_COLORS } from '../theme/colors';
 import { html } from './html';
 import { type Fact, renderFacts, renderSection } from './parts';
-
-export function getRoute(calculation: CalculationSummary): RouteSummary | null {
-  return calculation.kind === 'full' ? calculation.route : null;
-}
 
 export function getTollsLabel(calculation: CalculationSummary, t: TFunction): string {
   const isEstimate = calculation.kind === 'full' && calculation.isTollEstimated;

@@ -8,6 +8,7 @@ import {
   serializeBackup,
 } from '../domain/backup';
 import type { RecordIdentity, WithPolyline } from '../domain/record';
+import { splitIntoBatches } from '../services/splitIntoBatches';
 import { BATCH_SIZE, type Collection } from './collection';
 import type { Stores } from './createStores';
 
@@ -17,12 +18,6 @@ type BackupExport =
 
 export type ImportPlan = (MergePlan<RecordIdentity> & { kind: RecordKind })[];
 
-function* splitIntoBatches<Item>(items: Item[]): Generator<Item[]> {
-  for (let index = 0; index < items.length; index += BATCH_SIZE) {
-    yield items.slice(index, index + BATCH_SIZE);
-  }
-}
-
 async function loadAllRecords(stores: Stores): Promise<void> {
   await Promise.all(RECORD_KINDS.map(kind => stores[kind].load()));
 }
@@ -30,7 +25,7 @@ async function loadAllRecords(stores: Stores): Promise<void> {
 async function readWithPolylines<Summary extends RecordIdentity>(collection: Collection<Summary>) {
   const records: WithPolyline<Summary>[] = [];
   let unreadableCount = 0;
-  for (const batch of splitIntoBatches(collection.store.getState().records)) {
+  for (const batch of splitIntoBatches(collection.store.getState().records, BATCH_SIZE)) {
     const polylines = await collection.readPolylines(batch);
     batch.forEach((record, index) =>
       records.push({ ...record, polyline: polylines[index]?.polyline ?? null }),
@@ -77,7 +72,7 @@ async function mergeRecords<Summary extends RecordIdentity>(
   collection: Collection<Summary>,
   records: NoInfer<Summary>[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(records)) {
+  for (const batch of splitIntoBatches(records, BATCH_SIZE)) {
     // Planned per batch, because the user can edit a record while the import runs.
     const { added, updated } = planMerge(batch, collection.findRecord);
     if (added.length + updated.length > 0) {

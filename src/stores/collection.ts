@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { createStore } from 'zustand';
 import type { RecordIdentity } from '../domain/record';
+import { createTaskQueue } from '../services/taskQueue';
 import type { Services } from '../services/types';
 import { mergeNewestFirst } from './mergeNewestFirst';
 import {
@@ -13,7 +14,6 @@ import {
   getPolylineKey,
   getRecordId,
 } from './storedFormat';
-import { createTaskQueue } from './taskQueue';
 
 /** Records per storage call. With their polylines they stay under the phone's 999 keys a write. */
 export const BATCH_SIZE = 200;

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import type { RecordIdentity } from '../domain/record';
+import { createTaskQueue } from '../services/taskQueue';
 import type { Services } from '../services/types';
 import { type CollectionState, createCollection } from './collection';
-import { createTaskQueue } from './taskQueue';
 
 export type Singleton<Stored extends RecordIdentity> = ReturnType<typeof createSingleton<Stored>>;
 

@@ -1,4 +1,3 @@
-import type { FormApi } from 'final-form';
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import { Form, useForm } from 'react-final-form';
 import { useServices } from '../../hooks/appContext';
@@ -16,7 +15,7 @@ interface AppFormProps<Values> {
   /** A new object with different values resets the form. */
   initialValues: Values;
   validate(values: Values): FormErrors;
-  onSubmit?(values: Values, form: FormApi<Values>): void;
+  onSubmit?(values: Values): void;
   children: ReactNode;
 }
 
@@ -34,8 +33,8 @@ export function AppForm<Values extends object>(props: AppFormProps<Values>) {
       <Form<Values>
         initialValues={initialValues}
         validate={listErrors}
-        onSubmit={(values, form) => {
-          onSubmit?.(values, form);
+        onSubmit={values => {
+          onSubmit?.(values);
         }}
         subscription={NO_SUBSCRIPTION}
         render={() => children}

@@ -13,25 +13,17 @@ import { describeVerdict } from '../../i18n/describeCalculation';
 import { useFormSelector } from '../form/useFormSelector';
 import { layoutStyles } from '../layoutStyles';
 import { Notice } from '../Notice';
-import type { Tone } from '../tones';
 import { ValueRow } from '../ValueRow';
 import { readOffer } from './offerValues';
 
-const STATUS_TONES: Record<OfferVerdict['status'], Tone> = {
-  belowFloor: 'danger',
-  loss: 'warning',
-  lawful: 'success',
-  profit: 'success',
-};
-
 function Verdict({ offer, verdict }: { offer: Offer; verdict: OfferVerdict }) {
   const { t } = useTranslation();
-  const { title, message, minimumLabel, minimumAmount } = describeVerdict(offer, verdict, t);
+  const { tone, title, message, minimumLabel, minimumAmount } = describeVerdict(offer, verdict, t);
   useAnnouncement(`${title}. ${message}`);
 
   return (
     <View role="status" style={layoutStyles.stack}>
-      <Notice tone={STATUS_TONES[verdict.status]} title={title} message={message} />
+      <Notice tone={tone} title={title} message={message} />
       {offer.unit !== 'total' && (
         <ValueRow label={t('offer.total')} value={formatMoney(verdict.totalValue)} />
       )}

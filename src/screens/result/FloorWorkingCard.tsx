@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { ValueRow } from '../../components/ValueRow';
-import type { Calculation } from '../../domain/calculation';
+import { type Calculation, getRoute } from '../../domain/calculation';
 import { formatMoney } from '../../domain/decimal';
 import { countWaypoints } from '../../domain/routingApi';
 import { describeFloorTerms } from '../../i18n/describeCalculation';
@@ -13,7 +13,7 @@ import { describeFloorTerms } from '../../i18n/describeCalculation';
 export function FloorWorkingCard({ calculation }: { calculation: Calculation }) {
   const { t } = useTranslation();
   const { modality, tableVersion, freightDate } = calculation;
-  const points = calculation.kind === 'full' ? (calculation.route?.points ?? []) : [];
+  const points = getRoute(calculation)?.points ?? [];
 
   return (
     <Card title={t('result.working')}>

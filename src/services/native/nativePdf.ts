@@ -1,6 +1,7 @@
 import { moveFile } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { generatePDF, type PDFOptions, type PDFResult } from 'react-native-html-to-pdf';
+import { createTaskQueue } from '../taskQueue';
 import type { GeneratedFile, PdfService } from '../types';
 import { createGeneratedFile } from './generatedFiles';
 
@@ -60,12 +61,6 @@ async function renderPdf(html: string, fileName: string): Promise<GeneratedFile>
 
 /** Jobs are queued: Android rejects a concurrent job, and on iOS it replaces the running one. */
 export function createNativePdfService(): PdfService {
-  let previousJob: Promise<unknown> = Promise.resolve();
-  return {
-    createPdf(html, fileName) {
-      const job = previousJob.then(() => renderPdf(html, fileName));
-      previousJob = Promise.allSettled([job]);
-      return job;
-    },
-  };
+  const enqueue = createTaskQueue();
+  return { createPdf: (html, fileName) => enqueue(() => renderPdf(html, fileName)) };
 }

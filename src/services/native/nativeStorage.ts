@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { splitIntoBatches } from '../splitIntoBatches';
 import type { StorageService } from '../types';
 
 /** Names the SQLite file that holds the user's data. A different name opens an empty database. */
@@ -10,14 +11,6 @@ const DATABASE_NAME = 'frete-firme';
  */
 const MAX_KEYS_PER_CALL = 999;
 
-function splitIntoBatches(keys: string[]): string[][] {
-  const batches: string[][] = [];
-  for (let index = 0; index < keys.length; index += MAX_KEYS_PER_CALL) {
-    batches.push(keys.slice(index, index + MAX_KEYS_PER_CALL));
-  }
-  return batches;
-}
-
 export function createNativeStorageService(): StorageService {
   const database = createAsyncStorage(DATABASE_NAME);
   return {
@@ -25,7 +18,7 @@ export function createNativeStorageService(): StorageService {
 
     async getMany(keys) {
       const results = await Promise.all(
-        splitIntoBatches(keys).map(batch => database.getMany(batch)),
+        splitIntoBatches(keys, MAX_KEYS_PER_CALL).map(batch => database.getMany(batch)),
       );
       return Object.assign({}, ...results);
     },
@@ -42,7 +35,7 @@ export function createNativeStorageService(): StorageService {
     },
 
     async removeMany(keys) {
-      for (const batch of splitIntoBatches(keys)) {
+      for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
         await database.removeMany(batch);
       }
     },
